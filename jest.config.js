@@ -1,0 +1,40 @@
+const { transform } = require('jest-expo/jest-preset');
+
+// Packages that publish only ES modules or untranspiled source.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify',
+  'nanoevents',
+  'standard-navigation',
+  'three',
+  'uuid',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/__tests__'],
+  testMatch: ['**/*.test.ts?(x)'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupLibraries.ts'],
+  transform: {
+    ...transform,
+    '\\.(usdz|splat)$': 'jest-expo/src/preset/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^three$': '<rootDir>/node_modules/three/build/three.module.js',
+  },
+  // The first screen test of a run transforms React Native itself.
+  testTimeout: 120_000,
+};
