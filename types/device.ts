@@ -1,0 +1,11 @@
+import type { UnitSystem } from './settings';
+import type { Unsubscribe } from './subscription';
+
+export interface Device {
+  appVersion: string;
+  /** The unit system of the device's region. */
+  regionUnits: UnitSystem;
+  getRandomBytes(byteCount: number): Uint8Array;
+  /** Reports true when the app returns to the foreground and false when it enters the background. */
+  addForegroundListener(listener: (isInForeground: boolean) => void): Unsubscribe;
+}

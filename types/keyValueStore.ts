@@ -1,0 +1,7 @@
+/** AsyncStorage. A write to a full disk rejects with 'insufficientStorage'. */
+export interface KeyValueStore {
+  getAllKeys(): Promise<readonly string[]>;
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

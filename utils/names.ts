@@ -1,0 +1,33 @@
+import { MAX_NAME_LENGTH } from '@/config/limits';
+
+export function normalizeName(name: string): string {
+  return name.normalize('NFC').trim();
+}
+
+function getComparisonKey(name: string): string {
+  return normalizeName(name).toLowerCase();
+}
+
+export function areNamesEqual(firstName: string, secondName: string): boolean {
+  return getComparisonKey(firstName) === getComparisonKey(secondName);
+}
+
+/** The message for a name that is empty or longer than MAX_NAME_LENGTH, or null. */
+export function getNameLengthError(name: string): string | null {
+  const codePointCount = [...normalizeName(name)].length;
+  if (codePointCount === 0) return 'Enter a name.';
+  if (codePointCount > MAX_NAME_LENGTH) return `Use ${MAX_NAME_LENGTH} characters or fewer.`;
+  return null;
+}
+
+/** Appends " (2)", " (3)" and so on until the name is free, within MAX_NAME_LENGTH. */
+export function createUniqueName(name: string, existingNames: string[]): string {
+  const existingKeys = new Set(existingNames.map(getComparisonKey));
+  const codePoints = [...normalizeName(name)];
+  for (let copyNumber = 1; ; copyNumber += 1) {
+    const suffix = copyNumber === 1 ? '' : ` (${copyNumber})`;
+    const stem = codePoints.slice(0, MAX_NAME_LENGTH - suffix.length).join('');
+    const candidateName = stem.trimEnd() + suffix;
+    if (!existingKeys.has(getComparisonKey(candidateName))) return candidateName;
+  }
+}
