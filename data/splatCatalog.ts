@@ -1,0 +1,3 @@
+import type { CatalogEntry } from '@/types/catalog';
+
+export const SPLAT_CATALOG: CatalogEntry[] = [];
