@@ -34,6 +34,8 @@ export interface FileStore {
   listFiles(directoryPath: string): Promise<StoredFile[]>;
   /** Creates the parent directory of `path` if needed. */
   moveIntoDataDirectory(temporaryUri: string, path: string): Promise<void>;
+  /** Creates the parent directory if needed. The file has no data blocks, so it fits a full disk. */
+  createEmptyFile(path: string): Promise<void>;
   deleteFile(path: string): Promise<void>;
 
   /** Returns an unused URI in the temporary directory, without creating the file. */
