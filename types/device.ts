@@ -1,4 +1,4 @@
-import type { UnitSystem } from './settings';
+import type { AppearancePreference, UnitSystem } from './settings';
 import type { Unsubscribe } from './subscription';
 
 export interface Device {
@@ -8,4 +8,8 @@ export interface Device {
   getRandomBytes(byteCount: number): Uint8Array;
   /** Reports true when the app returns to the foreground and false when it enters the background. */
   addForegroundListener(listener: (isInForeground: boolean) => void): Unsubscribe;
+  /** Makes the keyboard and system sheets follow the app's appearance. */
+  setAppearance(appearance: AppearancePreference): void;
+  /** Android's back button. Only the newest listener is called, and navigation ignores the press. */
+  addBackButtonListener(listener: () => void): Unsubscribe;
 }

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '@/hooks/usePalette';
+
+export function Divider(): ReactElement {
+  const palette = usePalette();
+  return <View style={{ height: StyleSheet.hairlineWidth, backgroundColor: palette.divider }} />;
+}

@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+
+import { usePalette } from '@/hooks/usePalette';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** Decorative: the control or text beside it carries the label. */
+export function Icon({ name, size = 22, color }: IconProps): ReactElement {
+  const palette = usePalette();
+  return <Ionicons aria-hidden name={name} size={size} color={color ?? palette.text} />;
+}

@@ -1,0 +1,23 @@
+import type { AppServices } from '@/types/services/appServices';
+
+import { createDialogStore, type DialogStore } from './dialogStore';
+import { createImportStore, type ImportStore } from './importStore';
+import { createPaywallStore, type PaywallStore } from './paywallStore';
+import { createToastStore, type ToastStore } from './toastStore';
+
+/** The stores that outlive a screen. */
+export interface AppStores {
+  dialogStore: DialogStore;
+  importStore: ImportStore;
+  paywallStore: PaywallStore;
+  toastStore: ToastStore;
+}
+
+export function createAppStores(services: AppServices): AppStores {
+  return {
+    dialogStore: createDialogStore(),
+    importStore: createImportStore(services),
+    paywallStore: createPaywallStore(services.entitlement),
+    toastStore: createToastStore(),
+  };
+}
