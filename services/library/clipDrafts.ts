@@ -1,0 +1,119 @@
+import type { AnimationClip, AnimationTimeline } from '@/types/model';
+import { areNamesEqual, createUniqueName, getNameLengthError, normalizeName } from '@/utils/names';
+
+/** A clip as the user types it. */
+export interface ClipDraft {
+  /** Unique within one list of drafts. */
+  id: number;
+  timelineName: string | null;
+  name: string;
+  startText: string;
+  endText: string;
+}
+
+export interface ClipDraftErrors {
+  nameError: string | null;
+  rangeError: string | null;
+}
+
+export type ClipRange = Pick<AnimationClip, 'startSeconds' | 'endSeconds'>;
+
+export const MAX_CLIP_COUNT = 20;
+
+const SECONDS_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
+
+/** Times are shown in hundredths of a second, which is finer than a frame at 60 fps. */
+export function roundSeconds(seconds: number): number {
+  return Math.round(seconds * 100) / 100;
+}
+
+function parseSeconds(text: string): number | null {
+  const trimmedText = text.trim();
+  return SECONDS_PATTERN.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : null;
+}
+
+export function getTimelineDuration(timelines: AnimationTimeline[], name: string | null): number {
+  return timelines.find((timeline) => timeline.name === name)?.durationSeconds ?? 0;
+}
+
+export function createClipDrafts(clips: AnimationClip[]): ClipDraft[] {
+  return clips.map((clip, index) => ({
+    id: index,
+    timelineName: clip.timelineName,
+    name: clip.name,
+    startText: String(roundSeconds(clip.startSeconds)),
+    endText: String(roundSeconds(clip.endSeconds)),
+  }));
+}
+
+export function parseClipRange(
+  draft: ClipDraft,
+  timelines: AnimationTimeline[],
+): ClipRange | { errorMessage: string } {
+  const startSeconds = parseSeconds(draft.startText);
+  const typedEndSeconds = parseSeconds(draft.endText);
+  if (startSeconds === null || typedEndSeconds === null) {
+    return { errorMessage: 'Type both times in seconds, such as 1.5.' };
+  }
+
+  const durationSeconds = getTimelineDuration(timelines, draft.timelineName);
+  if (roundSeconds(typedEndSeconds) > roundSeconds(durationSeconds)) {
+    return { errorMessage: `The animation ends at ${roundSeconds(durationSeconds)} s.` };
+  }
+  // The displayed duration can be rounded up, past the end of the timeline.
+  const endSeconds = Math.min(typedEndSeconds, durationSeconds);
+  if (roundSeconds(endSeconds) <= roundSeconds(startSeconds)) {
+    return { errorMessage: 'The end must come after the start.' };
+  }
+  return { startSeconds, endSeconds };
+}
+
+/** Replaces a draft with its two halves. A draft whose range is invalid stays as it is. */
+export function splitClipDraft(
+  drafts: ClipDraft[],
+  draftId: number,
+  timelines: AnimationTimeline[],
+): ClipDraft[] {
+  const id = Math.max(...drafts.map((draft) => draft.id)) + 1;
+  const existingNames = drafts.map((draft) => draft.name);
+  const name = createUniqueName(`Clip ${drafts.length + 1}`, existingNames);
+
+  return drafts.flatMap((draft) => {
+    const range = parseClipRange(draft, timelines);
+    if (draft.id !== draftId || 'errorMessage' in range) return [draft];
+    const midpointText = String(roundSeconds((range.startSeconds + range.endSeconds) / 2));
+    return [
+      { ...draft, endText: midpointText },
+      { ...draft, id, name, startText: midpointText },
+    ];
+  });
+}
+
+/** Each timeline keeps at least one clip, because new clips come only from splitting. */
+export function canRemoveClipDraft(drafts: ClipDraft[], draft: ClipDraft): boolean {
+  return drafts.some((other) => other.id !== draft.id && other.timelineName === draft.timelineName);
+}
+
+function getClipNameError(draft: ClipDraft, precedingDrafts: ClipDraft[]): string | null {
+  const isDuplicate = precedingDrafts.some((other) => areNamesEqual(other.name, draft.name));
+  return getNameLengthError(draft.name) ?? (isDuplicate ? 'Another clip has this name.' : null);
+}
+
+/** Clips may overlap and leave gaps. `errors` has one element per draft. */
+export function parseClipDrafts(
+  drafts: ClipDraft[],
+  timelines: AnimationTimeline[],
+): { clips: AnimationClip[] } | { errors: ClipDraftErrors[] } {
+  const clips: AnimationClip[] = [];
+  const errors: ClipDraftErrors[] = [];
+
+  drafts.forEach((draft, index) => {
+    const nameError = getClipNameError(draft, drafts.slice(0, index));
+    const range = parseClipRange(draft, timelines);
+    errors.push({ nameError, rangeError: 'errorMessage' in range ? range.errorMessage : null });
+    if (nameError === null && !('errorMessage' in range)) {
+      clips.push({ name: normalizeName(draft.name), timelineName: draft.timelineName, ...range });
+    }
+  });
+  return clips.length === drafts.length ? { clips } : { errors };
+}
