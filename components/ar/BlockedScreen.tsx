@@ -1,0 +1,33 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { GUTTER, SPACING } from '@/config/designTokens';
+
+interface BlockedScreenProps extends ComponentProps<typeof EmptyState> {
+  onClose(): void;
+}
+
+/** Takes the place of a camera screen that cannot run. */
+export function BlockedScreen({ onClose, ...emptyStateProps }: BlockedScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <ScreenFrame>
+      <IconButton icon="close" label="Close" onPress={() => onClose()} style={styles.closeButton} />
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xxl }]}
+      >
+        <EmptyState {...emptyStateProps} />
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  closeButton: { marginLeft: GUTTER, marginTop: SPACING.xs },
+  content: { flexGrow: 1, justifyContent: 'center' },
+});
