@@ -34,8 +34,9 @@ export class FakeKeyValueStore implements KeyValueStore {
     return this.applyChange(key, value);
   }
 
-  removeItem(key: string): Promise<void> {
-    return this.applyChange(key, null);
+  async removeItem(key: string): Promise<void> {
+    // Repeating a rejected removal succeeds without persisting it.
+    if (this.pendingChanges.get(key) !== null) await this.applyChange(key, null);
   }
 
   /** Discards the changes that only exist in memory, as the end of the process does. */

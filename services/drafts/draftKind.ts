@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+
+import {
+  idSchema,
+  pathSchema,
+  placedItemSchema,
+  timestampSchema,
+} from '@/services/storage/commonSchemas';
+import type { RecordKind } from '@/services/storage/recordKind';
+import type { Draft } from '@/types/space';
+
+export const DRAFT_KIND: RecordKind<Draft> = {
+  name: 'draft',
+  schema: v.object({
+    id: idSchema,
+    editor: v.picklist(['ar', 'floorPlan']),
+    spaceId: v.nullable(idSchema),
+    items: v.array(placedItemSchema),
+    worldMapPath: v.nullable(pathSchema),
+    thumbnailPath: v.nullable(pathSchema),
+    updatedAt: timestampSchema,
+  }),
+  getFilePaths: (draft) => [draft.worldMapPath, draft.thumbnailPath],
+};

@@ -1,0 +1,101 @@
+import { FREE_IMPORT_LIMIT } from '@/config/limits';
+import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
+import { SPLAT_CATALOG } from '@/data/splatCatalog';
+import { createCachedGetter, sortNewestFirst } from '@/services/storage/selectors';
+import type { ServiceContext } from '@/services/storage/serviceContext';
+import type { BuiltInModel, Model, UserModel } from '@/types/model';
+import type { EntitlementService } from '@/types/services/entitlementService';
+import type { ModelService } from '@/types/services/modelService';
+import type { StagedModel } from '@/types/stagedModel';
+import { AppError } from '@/utils/appError';
+import { createUniqueName, getNameLengthError, normalizeName } from '@/utils/names';
+
+import { countPlacements } from './placements';
+import { createUserModel } from './userModel';
+
+const DEFAULT_MODEL_NAME = 'Untitled model';
+
+const BUILT_IN_MODELS = [...FURNITURE_CATALOG, ...SPLAT_CATALOG].map((entry): BuiltInModel => ({
+  ...entry,
+  source: 'builtin',
+  unitScale: 1,
+}));
+const BUILT_IN_MODEL_BY_ID = new Map(BUILT_IN_MODELS.map((model) => [model.id, model]));
+
+export function createModelService(
+  { repositories: { models, spaces }, fileStore, runMutation, createId }: ServiceContext,
+  entitlement: EntitlementService,
+): ModelService {
+  function getModel(modelId: string): Model | undefined {
+    return BUILT_IN_MODEL_BY_ID.get(modelId) ?? models.getRecord(modelId);
+  }
+
+  async function getModelUri(modelId: string): Promise<string | null> {
+    const model = getModel(modelId);
+    if (!model) return null;
+    if (model.source === 'builtin') return fileStore.getAssetUri(model.modelAsset);
+    return (await fileStore.hasFile(model.filePath)) ? fileStore.getUri(model.filePath) : null;
+  }
+
+  function canImportModel(): boolean {
+    const importedModels = models.getRecords().filter((model) => model.source === 'imported');
+    return !entitlement.hasFreeLimits() || importedModels.length < FREE_IMPORT_LIMIT;
+  }
+
+  function getUniqueName(name: string, modelId: string): string {
+    const otherModels = models.getRecords().filter((model) => model.id !== modelId);
+    const existingNames = otherModels.map((model) => model.name);
+    return createUniqueName(normalizeName(name) || DEFAULT_MODEL_NAME, existingNames);
+  }
+
+  function writeNewModel(
+    name: string,
+    source: UserModel['source'],
+    staged: StagedModel,
+  ): Promise<UserModel> {
+    if (source === 'captured' && !entitlement.hasProFeatures()) {
+      throw new AppError('proRequired', 'source "captured" requires Pro');
+    }
+    if (source === 'imported' && !canImportModel()) {
+      throw new AppError('importLimit', `FREE_IMPORT_LIMIT ${FREE_IMPORT_LIMIT} is reached`);
+    }
+    const id = createId();
+    return models.writeRecord(id, (attachFile) =>
+      createUserModel({ id, name: getUniqueName(name, id), source }, staged, attachFile),
+    );
+  }
+
+  function writeChanges(modelId: string, changes: Partial<UserModel>): Promise<UserModel> {
+    return models.writeRecord(modelId, () => ({ ...models.requireRecord(modelId), ...changes }));
+  }
+
+  function writeName(modelId: string, name: string): Promise<UserModel> {
+    const userDetail = getNameLengthError(name);
+    if (userDetail !== null) {
+      throw new AppError('invalidName', `name "${name}" has an invalid length`, { userDetail });
+    }
+    return writeChanges(modelId, { name: getUniqueName(name, modelId) });
+  }
+
+  return {
+    subscribe: models.subscribe,
+    getModels: createCachedGetter(models, () => [
+      ...BUILT_IN_MODELS,
+      ...sortNewestFirst(models.getRecords(), (model) => model.createdAt),
+    ]),
+    getModel,
+    getModelUri,
+    getUsage: (modelId) => countPlacements(modelId, spaces.getRecords()),
+    canImportModel,
+
+    addModel: (name, source, staged) =>
+      runMutation(
+        () => writeNewModel(name, source, staged),
+        [staged.fileUri, staged.thumbnailUri, staged.splat?.cacheUri],
+      ),
+    renameModel: (modelId, name) => runMutation(() => writeName(modelId, name)),
+    setUnitScale: (modelId, unitScale) => runMutation(() => writeChanges(modelId, { unitScale })),
+    setClips: (modelId, clips) => runMutation(() => writeChanges(modelId, { clips })),
+    deleteModel: (modelId) => runMutation(() => models.deleteRecords([modelId])),
+  };
+}
