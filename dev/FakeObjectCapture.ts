@@ -34,6 +34,7 @@ export class FakeObjectCapture implements ObjectCapture {
 
   private readonly emitter = createNanoEvents<ObjectCaptureEvents>();
   private directoryUri = '';
+  private latestWrite: Promise<void> | undefined;
   private stepTimer: ReturnType<typeof setTimeout> | undefined;
   private rejectReconstruction: ((error: Error) => void) | null = null;
 
@@ -52,7 +53,7 @@ export class FakeObjectCapture implements ObjectCapture {
   async startScan(directoryUri: string): Promise<void> {
     if (!this.isSupported) throw new AppError('unsupportedDevice', 'isSupported is false');
     if (this.status) throw new Error(`startScan requires no scan, got state ${this.status.state}`);
-    this.directoryUri = directoryUri.replace(/\/$/, '');
+    this.directoryUri = directoryUri;
     this.status = {
       state: 'initializing',
       feedback: [],
@@ -63,7 +64,7 @@ export class FakeObjectCapture implements ObjectCapture {
     };
     this.emitter.emit('scanStatus', this.status);
     this.scheduleStep(() => this.updateStatus({ state: 'ready' }));
-    await this.fileStore.writeFile(`${this.directoryUri}/checkpoint.bin`, new Uint8Array(1024));
+    await this.writeFile('checkpoint.bin', new Uint8Array(1024));
   }
 
   async startDetecting(): Promise<boolean> {
@@ -98,15 +99,13 @@ export class FakeObjectCapture implements ObjectCapture {
   async reconstructModel(): Promise<string> {
     this.requireState('completed');
     if (this.rejectReconstruction) throw new Error('reconstructModel was already called');
-    const modelUri = `${this.directoryUri}/model.usdz`;
     const modelBytes = await new Promise<Uint8Array>((resolve, reject) => {
       this.rejectReconstruction = reject;
       this.scheduleStep(() =>
         this.reportProgress(1, () => this.getModelBytes().then(resolve, reject)),
       );
     });
-    await this.fileStore.writeFile(modelUri, modelBytes);
-    return modelUri;
+    return this.writeFile('model.usdz', modelBytes);
   }
 
   async cancel(): Promise<void> {
@@ -114,6 +113,7 @@ export class FakeObjectCapture implements ObjectCapture {
     this.rejectReconstruction?.(new AppError('cancelled', 'Reconstruction was cancelled'));
     this.rejectReconstruction = null;
     this.status = null;
+    await Promise.allSettled([this.latestWrite]);
   }
 
   /** Also lets a scenario set `feedback` or `isTrackingNormal`. Does nothing while idle. */
@@ -159,6 +159,13 @@ export class FakeObjectCapture implements ObjectCapture {
       );
     }
     return this.status;
+  }
+
+  private async writeFile(fileName: string, bytes: Uint8Array): Promise<string> {
+    const uri = this.directoryUri + fileName;
+    this.latestWrite = this.fileStore.writeFile(uri, bytes);
+    await this.latestWrite;
+    return uri;
   }
 
   private scheduleStep(runStep: () => void): void {

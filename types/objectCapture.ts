@@ -29,7 +29,7 @@ export interface ScanStatus {
 
 export interface ObjectCaptureEvents {
   scanStatus(status: ScanStatus): void;
-  /** The scan has stopped. It is not emitted for `cancel`. */
+  /** The scan has stopped, and the state is idle again. It is not emitted for `cancel`. */
   scanFailed(error: Error): void;
   /** A fraction from 0 to 1. */
   reconstructionProgress(fraction: number): void;
