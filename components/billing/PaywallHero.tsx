@@ -1,0 +1,96 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Typography } from '@/components/ui/Typography';
+import { PRO_TEXT_GRADIENT, RADIUS, SPACING } from '@/config/designTokens';
+import { FREE_IMPORT_LIMIT, FREE_SPACE_LIMIT } from '@/config/limits';
+import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
+import { usePalette } from '@/hooks/usePalette';
+import type { ModelCategory } from '@/types/catalog';
+import type { PaywallReason } from '@/types/entitlement';
+
+const MESSAGE_BY_REASON: Record<PaywallReason, string> = {
+  spaceLimit: `You've used your ${FREE_SPACE_LIMIT} free Spaces. Get Pro to keep this one too.`,
+  importLimit: `You've used your ${FREE_IMPORT_LIMIT} free imports. Get Pro to add more models.`,
+  animation: 'This model can move. Get Pro to play its animations.',
+  objectCapture: 'Get Pro to turn your own things into 3D models.',
+  upgrade: 'Plan every room, with all the models you like.',
+};
+
+/** A shorter screen has no pictures, so that the benefits are visible without scrolling. */
+const MIN_SCREEN_HEIGHT_FOR_PICTURES = 760;
+
+function ModelTile({
+  category,
+  size,
+  angle,
+}: {
+  category: ModelCategory;
+  size: number;
+  angle: string;
+}): ReactElement {
+  const palette = usePalette();
+  const entry = FURNITURE_CATALOG.find((candidate) => candidate.category === category);
+  return (
+    <View style={{ width: size, height: size, transform: [{ rotate: angle }] }}>
+      <View style={[styles.tileFill, { backgroundColor: palette.onFill }]} />
+      <Image source={entry?.thumbnailAsset} alt="" contentFit="contain" style={styles.tileImage} />
+    </View>
+  );
+}
+
+export function PaywallHero({ reason }: { reason: PaywallReason }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const hasPictures = useSafeAreaFrame().height >= MIN_SCREEN_HEIGHT_FOR_PICTURES;
+  return (
+    <LinearGradient
+      colors={PRO_TEXT_GRADIENT}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[styles.hero, { paddingTop: insets.top + SPACING.sm }]}
+    >
+      {hasPictures && (
+        <View aria-hidden style={styles.pictures}>
+          <ModelTile category="lamps" size={84} angle="-8deg" />
+          <ModelTile category="chairs" size={116} angle="0deg" />
+          <ModelTile category="plants" size={84} angle="8deg" />
+        </View>
+      )}
+      <Typography
+        role="heading"
+        variant={hasPictures ? 'display' : 'title'}
+        tone="onFill"
+        isCentered
+      >
+        Roomtack Pro
+      </Typography>
+      <Typography tone="onFill" isCentered style={styles.message}>
+        {MESSAGE_BY_REASON[reason]}
+      </Typography>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+    borderBottomLeftRadius: RADIUS.sheet,
+    borderBottomRightRadius: RADIUS.sheet,
+  },
+  pictures: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    marginTop: SPACING.md,
+    marginBottom: SPACING.xs,
+  },
+  tileFill: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.card, opacity: 0.92 },
+  tileImage: { flex: 1, margin: SPACING.xxs },
+  message: { maxWidth: 300 },
+});
