@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { useImport } from '@/hooks/library/useImport';
+
+export function ImportButton(): ReactElement {
+  const { startImport } = useImport();
+  return <ActionButton label="Import" icon="add" isCompact onPress={startImport} />;
+}

@@ -1,0 +1,3 @@
+export function ImportOverlay(): null {
+  return null;
+}

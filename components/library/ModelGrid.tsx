@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { GUTTER, MAX_CONTENT_WIDTH, SPACING } from '@/config/designTokens';
+import type { Model } from '@/types/model';
+
+import { ModelCard } from './ModelCard';
+
+const GRID_GAP = SPACING.sm;
+const MIN_COLUMN_COUNT = 2;
+const MIN_CARD_WIDTH = 150;
+const STAGGER_DELAY_MS = 30;
+/** Cards after the first screenful mount while the user scrolls, and appear at once. */
+const STAGGERED_CARD_COUNT = 8;
+
+interface ModelGridProps {
+  models: Model[];
+  onPressModel(model: Model): void;
+  /** Scrolls with the cards. */
+  header: ReactElement | null;
+  emptyState: ReactElement;
+  bottomInset: number;
+}
+
+export function ModelGrid({
+  models,
+  onPressModel,
+  header,
+  emptyState,
+  bottomInset,
+}: ModelGridProps): ReactElement {
+  const gridWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
+  const fittingColumnCount = Math.floor((gridWidth + GRID_GAP) / (MIN_CARD_WIDTH + GRID_GAP));
+  const columnCount = Math.max(MIN_COLUMN_COUNT, fittingColumnCount);
+
+  return (
+    <FlatList
+      // FlatList cannot change numColumns while it is mounted.
+      key={columnCount}
+      data={models}
+      numColumns={columnCount}
+      keyExtractor={(model) => model.id}
+      renderItem={({ item, index }) => (
+        <Animated.View
+          entering={
+            index < STAGGERED_CARD_COUNT ? FadeIn.delay(index * STAGGER_DELAY_MS) : undefined
+          }
+          style={[styles.cell, { width: `${100 / columnCount}%` }]}
+        >
+          <ModelCard model={item} onPress={onPressModel} />
+        </Animated.View>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      columnWrapperStyle={styles.row}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.xxs }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: GUTTER },
+  row: { marginHorizontal: -GRID_GAP / 2 },
+  cell: { paddingHorizontal: GRID_GAP / 2, paddingBottom: GRID_GAP },
+});
