@@ -24,7 +24,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupLibraries.ts'],
   transform: {
     ...transform,
-    '\\.(usdz|splat)$': 'jest-expo/src/preset/assetFileTransformer.js',
+    '\\.(usdz|splat)$': '<rootDir>/__tests__/support/modelAssetTransformer.js',
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
