@@ -1,0 +1,42 @@
+import { AppError } from '@/utils/appError';
+
+/** Splits long work into slices, since Hermes has no Worker. Aborting rejects with 'cancelled'. */
+export interface TimeSlicer {
+  /** Lets touches and frames run if the current slice has used its duration. */
+  yieldIfDue(): Promise<void>;
+  /** Covers the indices below `itemCount` in consecutive ranges, and yields between ranges. */
+  runBatches(
+    itemCount: number,
+    batchSize: number,
+    processBatch: (startIndex: number, endIndex: number) => void,
+  ): Promise<void>;
+}
+
+/** For work behind a progress indicator. */
+export const LOADING_SLICE_DURATION_MS = 12;
+
+export function createTimeSlicer(sliceDurationMs: number, signal: AbortSignal): TimeSlicer {
+  let deadline = performance.now() + sliceDurationMs;
+
+  function isYieldDue(): boolean {
+    return signal.aborted || performance.now() >= deadline;
+  }
+
+  async function startNextSlice(): Promise<void> {
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    if (signal.aborted) throw new AppError('cancelled', 'signal was aborted');
+    deadline = performance.now() + sliceDurationMs;
+  }
+
+  return {
+    async yieldIfDue() {
+      if (isYieldDue()) await startNextSlice();
+    },
+    async runBatches(itemCount, batchSize, processBatch) {
+      for (let startIndex = 0; startIndex < itemCount; startIndex += batchSize) {
+        if (isYieldDue()) await startNextSlice();
+        processBatch(startIndex, Math.min(startIndex + batchSize, itemCount));
+      }
+    },
+  };
+}
