@@ -27,7 +27,7 @@ type StartupState =
   | { status: 'failed'; error: unknown; retryStartup(): void }
   | { status: 'ready'; services: AppServices; stores: AppStores };
 
-/** Loads the fonts and the stored data, then hides the splash screen. */
+/** Loads the fonts and the stored data, then hides the splash screen and queries the app store. */
 export function useAppStartup(platform: PlatformServices): StartupState {
   const [state, setState] = useState<StartupState>({ status: 'loading' });
   const isLoading = state.status === 'loading';
@@ -44,6 +44,10 @@ export function useAppStartup(platform: PlatformServices): StartupState {
   useEffect(() => {
     if (!isLoading) hideSplashScreen();
   }, [isLoading]);
+
+  useEffect(() => {
+    if (state.status === 'ready') return state.services.entitlement.observeStore();
+  }, [state]);
 
   return state;
 }

@@ -4,7 +4,7 @@ export function normalizeName(name: string): string {
   return name.normalize('NFC').trim();
 }
 
-function getComparisonKey(name: string): string {
+export function getComparisonKey(name: string): string {
   return normalizeName(name).toLowerCase();
 }
 

@@ -18,7 +18,7 @@ interface SegmentedControlProps<Value extends string> {
   label: string;
   options: readonly SegmentOption<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -8,24 +8,27 @@ import { Typography } from './Typography';
 
 interface TitleBarProps {
   title: string;
+  subtitle?: string;
   /** Adds a "Back" button and makes the title smaller. A tab has none. */
   onBack?(): void;
   /** Controls at the trailing edge. */
   children?: ReactNode;
 }
 
-export function TitleBar({ title, onBack, children }: TitleBarProps): ReactElement {
+export function TitleBar({ title, subtitle, onBack, children }: TitleBarProps): ReactElement {
   return (
     <View style={styles.bar}>
       {onBack && <IconButton icon="chevron-back" label="Back" onPress={() => onBack()} />}
-      <Typography
-        role="heading"
-        variant={onBack ? 'heading' : 'display'}
-        numberOfLines={1}
-        style={styles.title}
-      >
-        {title}
-      </Typography>
+      <View style={styles.titles}>
+        <Typography role="heading" variant={onBack ? 'heading' : 'display'} numberOfLines={1}>
+          {title}
+        </Typography>
+        {subtitle !== undefined && (
+          <Typography variant="footnote" tone="secondaryText" numberOfLines={1}>
+            {subtitle}
+          </Typography>
+        )}
+      </View>
       {children}
     </View>
   );
@@ -40,5 +43,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: SPACING.xs,
   },
-  title: { flex: 1 },
+  titles: { flex: 1 },
 });

@@ -5,7 +5,7 @@ export interface CaptureService extends Subscribable {
   /** Newest first. */
   getCaptures(): Capture[];
   addCapture(staged: StagedCapture): Promise<Capture>;
-  /** Links captures that were taken before their session was first saved. */
+  /** Links captures taken before their session was first saved. Each is a write of its own. */
   assignSpace(captureIds: string[], spaceId: string): Promise<void>;
   deleteCaptures(captureIds: string[]): Promise<void>;
 }

@@ -1,0 +1,16 @@
+import type { ReactElement, ReactNode } from 'react';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+const STAGGER_DELAY_MS = 50;
+/** Later rows mount while the list scrolls, where a delay would show as a gap. */
+const STAGGERED_ROW_COUNT = 6;
+
+interface StaggeredFadeProps {
+  index: number;
+  children: ReactNode;
+}
+
+export function StaggeredFade({ index, children }: StaggeredFadeProps): ReactElement {
+  const entering = index < STAGGERED_ROW_COUNT ? FadeIn.delay(index * STAGGER_DELAY_MS) : undefined;
+  return <Animated.View entering={entering}>{children}</Animated.View>;
+}
