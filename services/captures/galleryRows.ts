@@ -4,8 +4,7 @@ import { getStartOfDay } from '@/utils/dates';
 export const GALLERY_COLUMN_COUNT = 3;
 
 export type GalleryRow =
-  | { type: 'date'; startOfDay: string }
-  | { type: 'captures'; captures: Capture[] };
+  { type: 'date'; startOfDay: string } | { type: 'captures'; captures: Capture[] };
 
 /** Lays out `captures`, which are newest first, as grid rows under a heading for each local day. */
 export function createGalleryRows(captures: Capture[]): GalleryRow[] {

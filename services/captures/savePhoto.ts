@@ -20,5 +20,11 @@ export async function savePhoto(
     await fileStore.deleteTemporaryEntry(fileUri);
     throw error;
   }
-  return captures.addCapture({ type: 'photo', fileUri, posterUri: null, durationSec: null, spaceId });
+  return captures.addCapture({
+    type: 'photo',
+    fileUri,
+    posterUri: null,
+    durationSec: null,
+    spaceId,
+  });
 }
