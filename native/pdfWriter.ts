@@ -1,0 +1,16 @@
+import type * as ExpoFileSystem from 'expo-file-system';
+import type * as ExpoPrint from 'expo-print';
+
+import type { PdfWriter } from '@/types/fileExport';
+
+export function createNativePdfWriter(
+  print: Pick<typeof ExpoPrint, 'printToFileAsync'>,
+  { File }: Pick<typeof ExpoFileSystem, 'File'>,
+): PdfWriter {
+  return {
+    async writePdf(html, pageSize, outputUri) {
+      const { uri } = await print.printToFileAsync({ html, ...pageSize });
+      await new File(uri).move(new File(outputUri));
+    },
+  };
+}
