@@ -39,6 +39,7 @@ export function PaywallScreen({ reason, onClose }: PaywallScreenProps): ReactEle
 
   return (
     <View style={[styles.screen, { backgroundColor: palette.screen }]}>
+      <StatusBar style="light" />
       <ScrollView bounces={false} tabIndex={0}>
         <PaywallHero reason={reason} />
         <View style={[styles.column, styles.benefits]}>

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Typography } from '@/components/ui/Typography';
+import { SPACING } from '@/config/designTokens';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { formatPercentage } from '@/utils/formatting';
+
+import { CapturePage } from './CapturePage';
+import { ProcessingRing } from './ProcessingRing';
+
+const TITLE = 'Building your model';
+
+interface ScanProcessingProps {
+  fraction: number;
+  onClose(): void;
+}
+
+export function ScanProcessing({ fraction, onClose }: ScanProcessingProps): ReactElement {
+  useAnnouncement(TITLE);
+  return (
+    <CapturePage
+      title={TITLE}
+      onClose={onClose}
+      footer={<ActionButton label="Cancel" variant="card" onPress={() => onClose()} />}
+    >
+      <View style={styles.content}>
+        <ProcessingRing fraction={fraction} />
+        <Typography aria-hidden variant="display" style={styles.percentage}>
+          {formatPercentage(fraction)}
+        </Typography>
+        <Typography tone="secondaryText" isCentered style={styles.message}>
+          This takes a few minutes. Keep Roomtack open until it finishes.
+        </Typography>
+      </View>
+    </CapturePage>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  percentage: { marginTop: SPACING.md, fontVariant: ['tabular-nums'] },
+  message: { maxWidth: 280 },
+});
