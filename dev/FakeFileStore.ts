@@ -63,6 +63,7 @@ export class FakeFileStore implements FileStore {
   }
 
   async moveIntoDataDirectory(temporaryUri: string, path: string): Promise<void> {
+    if (await this.hasFile(path)) throw new Error(`A file already exists at ${path}`);
     await this.writeFile(DATA_DIRECTORY_URI + path, await this.readFile(temporaryUri));
     await this.deleteEntry(temporaryUri);
   }
