@@ -1,4 +1,6 @@
-import { FREE_IMPORT_LIMIT } from '@/config/limits';
+import { FREE_IMPORT_LIMIT, MAX_RENDERED_SPLAT_COUNT } from '@/config/limits';
+import { ROW_BYTE_LENGTH } from '@/services/splat/splatRows';
+import { stageSplatModel } from '@/services/splat/stageSplatModel';
 import { stageUsdzModel } from '@/services/usdz/stageUsdzModel';
 import type { ExternalFile } from '@/types/externalFiles';
 import type { UserModel } from '@/types/model';
@@ -17,17 +19,13 @@ export interface ImportOptions extends Pick<StagingRequest, 'onProgress' | 'sign
 
 // The file is already on the device and is moved, so an import writes only its derived files.
 const MAX_THUMBNAIL_BYTES = 1_000_000;
-const MAX_SPLAT_CACHE_BYTES = 32_000_000;
+const MAX_SPLAT_CACHE_BYTES = MAX_RENDERED_SPLAT_COUNT * ROW_BYTE_LENGTH;
 
-async function stageModel(
-  services: AppServices,
-  request: StagingRequest,
-  sizeBytes: number,
-): Promise<StagedModel> {
+async function stageModel(services: AppServices, request: StagingRequest): Promise<StagedModel> {
   const isUsdz = request.extension === 'usdz';
-  const cacheBytes = isUsdz ? 0 : Math.min(sizeBytes, MAX_SPLAT_CACHE_BYTES);
+  const cacheBytes = isUsdz ? 0 : MAX_SPLAT_CACHE_BYTES;
   await services.storage.requireAvailableBytes(MAX_THUMBNAIL_BYTES + cacheBytes);
-  return stageUsdzModel(services, request);
+  return isUsdz ? stageUsdzModel(services, request) : stageSplatModel(services.fileStore, request);
 }
 
 /** Takes over `file`: it becomes an imported model, or it is deleted and the call rejects. */
@@ -47,7 +45,7 @@ export async function importFile(
     }
 
     const request = { fileUri: file.uri, extension, onProgress, signal };
-    const stagedModel = await stageModel(services, request, file.sizeBytes);
+    const stagedModel = await stageModel(services, request);
     return await models.addModel(getModelName(file.fileName), 'imported', stagedModel);
   } catch (error) {
     await fileStore.deleteTemporaryEntry(file.uri);
