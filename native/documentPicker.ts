@@ -2,6 +2,7 @@ import type * as ExpoDocumentPicker from 'expo-document-picker';
 
 import type { DocumentPicker, ExternalFile } from '@/types/externalFiles';
 
+import { runDiskWrite } from './diskFullErrors';
 import { createExternalFileUri, type ExternalFileDependencies } from './externalFiles';
 
 export function createNativeDocumentPicker(
@@ -34,7 +35,7 @@ export function createNativeDocumentPicker(
       const files: ExternalFile[] = [];
       try {
         for (const [index, asset] of result.assets.entries()) {
-          files.push(await transferAsset(asset, uris[index]));
+          files.push(await runDiskWrite(() => transferAsset(asset, uris[index])));
         }
         return files;
       } catch (error) {

@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 
 import type { Tag } from '@/components/ui/Tag';
 import { needsSizeCorrection } from '@/services/library/sizeCorrection';
+import { ROW_BYTE_LENGTH } from '@/services/splat/splatRows';
 import type { Model } from '@/types/model';
 import type { UnitSystem } from '@/types/settings';
 import { formatCount } from '@/utils/formatting';
@@ -9,8 +10,6 @@ import { getModelSize } from '@/utils/modelSize';
 import { formatDimensions } from '@/utils/units';
 
 type ModelTag = ComponentProps<typeof Tag>;
-
-const SPLAT_ROW_BYTES = 32;
 
 export function getModelTags(model: Model): ModelTag[] {
   const tags: ModelTag[] = [];
@@ -24,7 +23,7 @@ export function getModelTags(model: Model): ModelTag[] {
 /** Returns null for a USDZ. A built-in scene is a .splat file, which holds nothing but rows. */
 export function getSplatCount(model: Model): number | null {
   if (model.source !== 'builtin') return model.splat?.splatCount ?? null;
-  return model.kind === 'splat' ? model.fileSizeBytes / SPLAT_ROW_BYTES : null;
+  return model.kind === 'splat' ? model.fileSizeBytes / ROW_BYTE_LENGTH : null;
 }
 
 /** The dimensions, or the splat count of a scene, which has no reliable unit. */

@@ -11,16 +11,16 @@ export interface ClipDraft {
   endText: string;
 }
 
-export interface ClipDraftErrors {
-  nameError: string | null;
-  rangeError: string | null;
-}
+/** The message for each invalid field. */
+export type ClipDraftErrors = Partial<Record<'name' | 'start' | 'end', string>>;
 
 export type ClipRange = Pick<AnimationClip, 'startSeconds' | 'endSeconds'>;
 
 export const MAX_CLIP_COUNT = 20;
+const MIN_SPLITTABLE_SECONDS = 0.1;
 
 const SECONDS_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
+const SECONDS_ERROR_MESSAGE = 'Type seconds, such as 1.5.';
 
 /** Times are shown in hundredths of a second, which is finer than a frame at 60 fps. */
 export function roundSeconds(seconds: number): number {
@@ -49,23 +49,32 @@ export function createClipDrafts(clips: AnimationClip[]): ClipDraft[] {
 export function parseClipRange(
   draft: ClipDraft,
   timelines: AnimationTimeline[],
-): ClipRange | { errorMessage: string } {
+): ClipRange | { errors: ClipDraftErrors } {
   const startSeconds = parseSeconds(draft.startText);
   const typedEndSeconds = parseSeconds(draft.endText);
-  if (startSeconds === null || typedEndSeconds === null) {
-    return { errorMessage: 'Type both times in seconds, such as 1.5.' };
-  }
+  if (startSeconds === null) return { errors: { start: SECONDS_ERROR_MESSAGE } };
+  if (typedEndSeconds === null) return { errors: { end: SECONDS_ERROR_MESSAGE } };
 
   const durationSeconds = getTimelineDuration(timelines, draft.timelineName);
   if (roundSeconds(typedEndSeconds) > roundSeconds(durationSeconds)) {
-    return { errorMessage: `The animation ends at ${roundSeconds(durationSeconds)} s.` };
+    return { errors: { end: `The animation ends at ${roundSeconds(durationSeconds)} s.` } };
   }
   // The displayed duration can be rounded up, past the end of the timeline.
   const endSeconds = Math.min(typedEndSeconds, durationSeconds);
   if (roundSeconds(endSeconds) <= roundSeconds(startSeconds)) {
-    return { errorMessage: 'The end must come after the start.' };
+    return { errors: { end: 'The end must come after the start.' } };
   }
   return { startSeconds, endSeconds };
+}
+
+export function canSplitClipDraft(
+  drafts: ClipDraft[],
+  draft: ClipDraft,
+  timelines: AnimationTimeline[],
+): boolean {
+  const range = parseClipRange(draft, timelines);
+  if ('errors' in range || drafts.length >= MAX_CLIP_COUNT) return false;
+  return range.endSeconds - range.startSeconds >= MIN_SPLITTABLE_SECONDS;
 }
 
 /** Replaces a draft with its two halves. A draft whose range is invalid stays as it is. */
@@ -80,7 +89,7 @@ export function splitClipDraft(
 
   return drafts.flatMap((draft) => {
     const range = parseClipRange(draft, timelines);
-    if (draft.id !== draftId || 'errorMessage' in range) return [draft];
+    if (draft.id !== draftId || 'errors' in range) return [draft];
     const midpointText = String(roundSeconds((range.startSeconds + range.endSeconds) / 2));
     return [
       { ...draft, endText: midpointText },
@@ -110,8 +119,8 @@ export function parseClipDrafts(
   drafts.forEach((draft, index) => {
     const nameError = getClipNameError(draft, drafts.slice(0, index));
     const range = parseClipRange(draft, timelines);
-    errors.push({ nameError, rangeError: 'errorMessage' in range ? range.errorMessage : null });
-    if (nameError === null && !('errorMessage' in range)) {
+    errors.push({ name: nameError ?? undefined, ...('errors' in range ? range.errors : {}) });
+    if (nameError === null && !('errors' in range)) {
       clips.push({ name: normalizeName(draft.name), timelineName: draft.timelineName, ...range });
     }
   });

@@ -60,6 +60,12 @@ export function getUnitSuggestions(boundsMeters: Vector3): UnitSuggestion[] {
   });
 }
 
+/** The current scale while it is plausible, and otherwise the most likely one. */
+export function getSuggestedUnitScale(model: Pick<Model, 'boundsMeters' | 'unitScale'>): number {
+  if (getSizePlausibility(model) === 'plausible') return model.unitScale;
+  return getUnitSuggestions(model.boundsMeters)[0]?.unitScale ?? model.unitScale;
+}
+
 /** The side whose real length the user types: the height, or the width of a flat model. */
 export function getReferenceDimension([width, height, depth]: Vector3): ReferenceDimension {
   const minMeasurableMeters = Math.max(width, height, depth) * MIN_MEASURABLE_SIDE_RATIO;

@@ -1,7 +1,9 @@
 import {
   canRemoveClipDraft,
+  canSplitClipDraft,
   type ClipDraft,
   createClipDrafts,
+  MAX_CLIP_COUNT,
   parseClipDrafts,
   splitClipDraft,
 } from '@/services/library/clipDrafts';
@@ -37,27 +39,27 @@ describe('parseClipDrafts', () => {
   });
 
   it.each([
-    [{ startText: '' }, 'Type both times in seconds, such as 1.5.'],
-    [{ startText: '-1' }, 'Type both times in seconds, such as 1.5.'],
-    [{ endText: '6.5' }, 'The animation ends at 6 s.'],
-    [{ startText: '3', endText: '3' }, 'The end must come after the start.'],
-  ])('rejects the range %p', (overrides, rangeError) => {
+    [{ startText: '' }, { start: 'Type seconds, such as 1.5.' }],
+    [{ startText: '-1' }, { start: 'Type seconds, such as 1.5.' }],
+    [{ endText: '6.5' }, { end: 'The animation ends at 6 s.' }],
+    [{ startText: '3', endText: '3' }, { end: 'The end must come after the start.' }],
+  ])('rejects the range %p', (overrides, expectedErrors) => {
     expect(parseClipDrafts([createDraft(overrides)], TIMELINES)).toEqual({
-      errors: [{ nameError: null, rangeError }],
+      errors: [expectedErrors],
     });
   });
 
   it('rejects a blank name', () => {
     expect(parseClipDrafts([createDraft({ name: ' ' })], TIMELINES)).toEqual({
-      errors: [{ nameError: 'Enter a name.', rangeError: null }],
+      errors: [{ name: 'Enter a name.' }],
     });
   });
 
   it('reports a duplicate name on the later clip', () => {
     const drafts = [createDraft(), createDraft({ id: 1, name: 'WALK' })];
 
-    expect(parseClipDrafts(drafts, TIMELINES)).toMatchObject({
-      errors: [{ nameError: null }, { nameError: 'Another clip has this name.' }],
+    expect(parseClipDrafts(drafts, TIMELINES)).toEqual({
+      errors: [{}, { name: 'Another clip has this name.' }],
     });
   });
 });
@@ -92,5 +94,23 @@ describe('canRemoveClipDraft', () => {
     ];
 
     expect(drafts.map((draft) => canRemoveClipDraft(drafts, draft))).toEqual([true, true, false]);
+  });
+});
+
+describe('canSplitClipDraft', () => {
+  it.each([
+    ['6', true],
+    ['0.05', false],
+    ['end', false],
+  ])('for endText %p returns %p', (endText, expectedResult) => {
+    const draft = createDraft({ endText });
+
+    expect(canSplitClipDraft([draft], draft, TIMELINES)).toBe(expectedResult);
+  });
+
+  it('returns false at MAX_CLIP_COUNT', () => {
+    const drafts = Array.from({ length: MAX_CLIP_COUNT }, (_, id) => createDraft({ id }));
+
+    expect(canSplitClipDraft(drafts, drafts[0], TIMELINES)).toBe(false);
   });
 });

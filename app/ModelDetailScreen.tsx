@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ModelPicture } from '@/components/library/ModelPicture';
+import { ClipsCard } from '@/components/model-detail/ClipsCard';
+import { DimensionsCard } from '@/components/model-detail/DimensionsCard';
+import { FileDetailsCard } from '@/components/model-detail/FileDetailsCard';
+import { ModelActionsCard } from '@/components/model-detail/ModelActionsCard';
+import { OpenModelButton } from '@/components/model-detail/OpenModelButton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Panel } from '@/components/ui/Panel';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { TitleBar } from '@/components/ui/TitleBar';
+import { Typography } from '@/components/ui/Typography';
+import { GUTTER, RADIUS, SPACING } from '@/config/designTokens';
+import { CATEGORY_LABELS, SOURCE_LABELS } from '@/config/library';
+import { useModel } from '@/hooks/useStoredData';
+import type { Model } from '@/types/model';
+import type { RootScreenProps } from '@/types/navigation';
+import { formatDate } from '@/utils/dates';
+
+/** Of the window's height. It leaves the name and the dimensions visible without scrolling. */
+const PICTURE_HEIGHT_FRACTION = 0.38;
+
+function ModelDetails({ model }: { model: Model }): ReactElement {
+  const pictureHeight = useWindowDimensions().height * PICTURE_HEIGHT_FRACTION;
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <Panel style={styles.pictureFrame}>
+        <ModelPicture model={model} style={[styles.picture, { height: pictureHeight }]} />
+      </Panel>
+      <View style={styles.heading}>
+        <Typography role="heading" variant="title">
+          {model.name}
+        </Typography>
+        <Typography tone="secondaryText">
+          {model.source === 'builtin' ? model.description : `Added ${formatDate(model.createdAt)}`}
+        </Typography>
+      </View>
+      {model.kind === 'usdz' && <DimensionsCard model={model} />}
+      {model.clips.length > 0 && <ClipsCard clips={model.clips} />}
+      {model.source !== 'builtin' && <ModelActionsCard model={model} />}
+      <FileDetailsCard model={model} />
+    </ScrollView>
+  );
+}
+
+export function ModelDetailScreen({
+  route,
+  navigation,
+}: RootScreenProps<'ModelDetail'>): ReactElement {
+  const model = useModel(route.params.modelId);
+  const insets = useSafeAreaInsets();
+
+  if (!model) {
+    return (
+      <ScreenFrame>
+        <TitleBar title="Library" onBack={navigation.goBack} />
+        <EmptyState
+          icon="cube"
+          title="This model was deleted"
+          message="Go back to choose another one."
+        />
+      </ScreenFrame>
+    );
+  }
+  return (
+    <ScreenFrame>
+      <TitleBar
+        title={
+          model.source === 'builtin' ? CATEGORY_LABELS[model.category] : SOURCE_LABELS[model.source]
+        }
+        onBack={navigation.goBack}
+      />
+      <ModelDetails model={model} />
+      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}>
+        <OpenModelButton model={model} />
+      </View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
+  pictureFrame: { padding: SPACING.xxs },
+  picture: { borderRadius: RADIUS.card - SPACING.xxs },
+  heading: { gap: 2, padding: SPACING.xxs },
+  footer: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getSplatCount } from '@/components/library/modelLabels';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Panel } from '@/components/ui/Panel';
+import { SPACING } from '@/config/designTokens';
+import { useSpaces } from '@/hooks/useStoredData';
+import { countPlacements } from '@/services/models/placements';
+import type { Model } from '@/types/model';
+import { formatByteCount, formatCount } from '@/utils/formatting';
+
+export function FileDetailsCard({ model }: { model: Model }): ReactElement {
+  const { spaceCount } = countPlacements(model.id, useSpaces());
+  const splatCount = getSplatCount(model);
+  return (
+    <Panel style={styles.card}>
+      <DetailRow
+        label="Type"
+        value={model.kind === 'usdz' ? 'USDZ model' : 'Gaussian splat scene'}
+      />
+      {splatCount !== null && (
+        <DetailRow label="Splats" value={splatCount.toLocaleString('en-US')} />
+      )}
+      <DetailRow label="File size" value={formatByteCount(model.fileSizeBytes)} />
+      {spaceCount > 0 && <DetailRow label="Used in" value={formatCount(spaceCount, 'Space')} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+});
