@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { strToU8 } from 'fflate';
+
 import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
 import { INITIAL_ROOM_POSE } from '@/dev/ar/SimulatedCamera';
-import { writeWorldMap } from '@/dev/ar/worldMapFile';
+import type { WorldMap } from '@/dev/ar/worldMapFile';
 import { createCubeUsdz } from '@/dev/createCubeUsdz';
-import { writeFileBytes } from '@/dev/fileBytes';
 import { FILE_SIGNATURES } from '@/dev/fileSignatures';
 import type { Capture, StagedCapture } from '@/types/capture';
 import type { FileStore } from '@/types/fileStore';
@@ -47,7 +48,9 @@ export async function stageFile(
   bytes: Uint8Array,
 ): Promise<string> {
   const uri = fileStore.createTemporaryUri(extension);
-  await writeFileBytes(fileStore, uri, bytes);
+  const writer = await fileStore.openWriter(uri);
+  await writer.appendBytes(bytes);
+  writer.close();
   return uri;
 }
 
@@ -56,8 +59,8 @@ export async function stageScan(
   fileStore: FileStore,
   surfaces: Surface[] = [],
 ): Promise<StagedScan> {
-  const worldMapUri = fileStore.createTemporaryUri('worldmap');
-  await writeWorldMap(fileStore, worldMapUri, { roomPose: INITIAL_ROOM_POSE, anchors: {} });
+  const worldMap: WorldMap = { roomPose: INITIAL_ROOM_POSE, anchors: {} };
+  const worldMapUri = await stageFile(fileStore, 'worldmap', strToU8(JSON.stringify(worldMap)));
   const thumbnailUri = await stageFile(fileStore, 'jpg', FILE_SIGNATURES.jpeg);
   return { worldMapUri, thumbnailUri, surfaces };
 }

@@ -1,10 +1,6 @@
 import type { RecordRepository } from '@/services/storage/RecordRepository';
 import type { Space } from '@/types/space';
-import { normalizeName } from '@/utils/names';
-
-function getComparisonKey(name: string): string {
-  return normalizeName(name).toLowerCase();
-}
+import { getComparisonKey } from '@/utils/names';
 
 /** Returns a function that finds the id of the Space with a name, in constant time. */
 export function createSpaceNameIndex(
