@@ -16,6 +16,11 @@ export function clampScale(scale: number): number {
   return clampNumber(scale, MIN_SCALE, MAX_SCALE);
 }
 
+/** Rounds to a multiple of `step`, so that steps lead back to exactly 100% and exactly 0 m. */
+export function addStep(value: number, step: number): number {
+  return Math.round((value + step) / Math.abs(step)) * Math.abs(step);
+}
+
 export function createItem(id: string, modelId: string, transform: Matrix4): PlacedItem {
   return {
     id,

@@ -1,0 +1,101 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { useArSession, useLayoutState, useSessionState } from '@/hooks/ar/useArSession';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useServices } from '@/hooks/useServices';
+import type { FailureReason } from '@/services/ar/sessionReducer';
+import type { UserMessage } from '@/utils/errorMessages';
+
+import { ControlPanel, PanelHeader } from './ControlPanel';
+import { MESSAGE_BY_FAILURE_REASON } from './failureMessages';
+import { TILE_SIZE } from './ModelTile';
+
+function NoticePanel({
+  icon,
+  title,
+  detail,
+  children,
+}: PropsWithChildren<UserMessage & { icon: IconName }>): ReactElement {
+  useAnnouncement(title);
+  return (
+    <ControlPanel>
+      <PanelHeader
+        picture={<IconTile icon={icon} hue="warning" size={TILE_SIZE} />}
+        title={title}
+        subtitle={detail}
+      />
+      {children}
+    </ControlPanel>
+  );
+}
+
+/** The ways to go on without the lost tracking. None of them discards an item. */
+function RestartOptions({ isPrimary }: { isPrimary: boolean }): ReactElement {
+  const { restartWithAlignment, openWithoutRestoring } = useArSession().tracking;
+  const navigation = useRootNavigation();
+  const hasItems = useLayoutState((layout) => layout.items.length > 0);
+  const isOpening = useSessionState((state) => state.anchoring === 'awaitingWorldMap');
+  return (
+    <>
+      <ActionButton
+        label={hasItems ? 'Place layout by hand' : 'Scan the room again'}
+        variant={isPrimary ? 'primary' : 'secondary'}
+        onPress={restartWithAlignment}
+      />
+      {isOpening && (
+        <ActionButton
+          label="Open without restoring"
+          variant="secondary"
+          onPress={openWithoutRestoring}
+        />
+      )}
+      <ActionButton label="Back" variant="plain" isCompact onPress={() => navigation.goBack()} />
+    </>
+  );
+}
+
+export function InterruptionPanel(): ReactElement {
+  return (
+    <NoticePanel icon="pause" title="AR is paused" detail="It continues when the camera is back." />
+  );
+}
+
+export function TimeoutPanel(): ReactElement {
+  const { retryRelocalization } = useArSession().tracking;
+  return (
+    <NoticePanel
+      icon="search"
+      title="Couldn't find this room"
+      detail="The light or the furniture may have changed. Your layout is safe."
+    >
+      <ActionButton label="Retry" onPress={retryRelocalization} />
+      <RestartOptions isPrimary={false} />
+    </NoticePanel>
+  );
+}
+
+export function FailurePanel({ reason }: { reason: FailureReason }): ReactElement {
+  const { permissions } = useServices();
+  const { retryRelocalization } = useArSession().tracking;
+  const { runAction } = useAsyncAction();
+  const isOpening = useSessionState((state) => state.anchoring === 'awaitingWorldMap');
+  const canRetry = isOpening && reason === 'sessionError';
+  const needsSettings = reason === 'cameraUnauthorized';
+  return (
+    <NoticePanel icon="alert-circle" {...MESSAGE_BY_FAILURE_REASON[reason]}>
+      {canRetry && <ActionButton label="Retry" onPress={retryRelocalization} />}
+      {needsSettings && (
+        <ActionButton
+          label="Open Settings"
+          onPress={() => runAction(() => permissions.openSystemSettings())}
+        />
+      )}
+      <RestartOptions isPrimary={!canRetry && !needsSettings} />
+    </NoticePanel>
+  );
+}
