@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ImportOverlay } from '@/components/library/ImportOverlay';
 import { DialogHost } from '@/components/shell/DialogHost';
 import { ToastHost } from '@/components/shell/ToastHost';
+import { useInterruptedScanNotice } from '@/hooks/object-capture/useInterruptedScanNotice';
 import { usePalette } from '@/hooks/usePalette';
 
 import { PaywallHost } from './PaywallHost';
@@ -12,6 +13,7 @@ import { RootNavigator } from './RootNavigator';
 
 /** The screens and everything that can cover them, from back to front. */
 export function AppLayers(): ReactElement {
+  useInterruptedScanNotice();
   const palette = usePalette();
   const navigationTheme: Theme = {
     ...DefaultTheme,

@@ -5,6 +5,8 @@ import type { ShareSheet } from '@/types/fileExport';
 import type { FileStore } from '@/types/fileStore';
 import { createSafeFileName } from '@/utils/safeFileName';
 
+import { runDiskWrite } from './diskFullErrors';
+
 interface ShareSheetDependencies extends Pick<typeof ExpoFileSystem, 'File'> {
   fileStore: Pick<FileStore, 'createTemporaryDirectory'>;
 }
@@ -19,7 +21,7 @@ export function createNativeShareSheet(
       // sheet closes, so it stays until the next launch empties the temporary directory.
       const directoryUri = await fileStore.createTemporaryDirectory();
       const namedCopy = new File(directoryUri, createSafeFileName(displayName, extension));
-      await new File(uri).copy(namedCopy);
+      await runDiskWrite(() => new File(uri).copy(namedCopy));
       await sharing.shareAsync(namedCopy.uri);
     },
   };

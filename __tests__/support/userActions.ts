@@ -1,0 +1,13 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime } from './renderApp';
+
+/** Waits for the control, presses it, and runs the promises and renders that result. */
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
