@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { StaggeredFade } from '@/components/ui/StaggeredFade';
 import { GUTTER, MAX_CONTENT_WIDTH, SPACING } from '@/config/designTokens';
 import type { Model } from '@/types/model';
 
@@ -10,9 +10,6 @@ import { ModelCard } from './ModelCard';
 const GRID_GAP = SPACING.sm;
 const MIN_COLUMN_COUNT = 2;
 const MIN_CARD_WIDTH = 150;
-const STAGGER_DELAY_MS = 30;
-/** Cards after the first screenful mount while the user scrolls, and appear at once. */
-const STAGGERED_CARD_COUNT = 8;
 
 interface ModelGridProps {
   models: Model[];
@@ -42,14 +39,9 @@ export function ModelGrid({
       numColumns={columnCount}
       keyExtractor={(model) => model.id}
       renderItem={({ item, index }) => (
-        <Animated.View
-          entering={
-            index < STAGGERED_CARD_COUNT ? FadeIn.delay(index * STAGGER_DELAY_MS) : undefined
-          }
-          style={[styles.cell, { width: `${100 / columnCount}%` }]}
-        >
+        <StaggeredFade index={index} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
           <ModelCard model={item} onPress={onPressModel} />
-        </Animated.View>
+        </StaggeredFade>
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}

@@ -1,17 +1,20 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getSplatCount } from '@/components/library/modelLabels';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Panel } from '@/components/ui/Panel';
 import { SPACING } from '@/config/designTokens';
-import { useSpaces } from '@/hooks/useStoredData';
-import { countPlacements } from '@/services/models/placements';
+import { useServices } from '@/hooks/useServices';
 import type { Model } from '@/types/model';
 import { formatByteCount, formatCount } from '@/utils/formatting';
 
 export function FileDetailsCard({ model }: { model: Model }): ReactElement {
-  const { spaceCount } = countPlacements(model.id, useSpaces());
+  const { models, spaces } = useServices();
+  const spaceCount = useSyncExternalStore(
+    spaces.subscribe,
+    () => models.getUsage(model.id).spaceCount,
+  );
   const splatCount = getSplatCount(model);
   return (
     <Panel style={styles.card}>
