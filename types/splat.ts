@@ -1,4 +1,6 @@
-import type { Vector3 } from './geometry';
+import type { Matrix4, Vector3 } from './geometry';
+import type { SplatOrientation } from './model';
+import type { Unsubscribe } from './subscription';
 
 /** Whether a row holds its standard deviations as they are or as natural logarithms. */
 export type ScaleEncoding = 'linear' | 'logarithmic';
@@ -36,4 +38,38 @@ export interface SplatScene {
   bounds: Bounds;
   /** What a view frames: `bounds`, or their dense core if the scan includes a distant backdrop. */
   subjectBounds: Bounds;
+}
+
+export interface SplatPreset {
+  /** Stored in the settings as `lastPresetId`. */
+  id: string;
+  label: string;
+  /** Meters per file unit, or null for whatever fits the scene on a table. */
+  scaleFactor: number | null;
+}
+
+/** The user's choices that both viewing modes apply. */
+export interface SplatPresentation {
+  preset: SplatPreset;
+  orientation: SplatOrientation;
+}
+
+/** Everything that a frame depends on, apart from the splats and their order. */
+export interface SplatView {
+  /** From file coordinates to view space. */
+  modelViewMatrix: Matrix4;
+  projectionMatrix: Matrix4;
+  /** Hides the backdrop and the stray splats around the subject. */
+  isCropped: boolean;
+}
+
+export interface SplatViewSource {
+  /** Null while nothing is to be drawn. */
+  getView(): SplatView | null;
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+export interface ViewSize {
+  width: number;
+  height: number;
 }

@@ -18,10 +18,6 @@ export function addRotation(orientation: SplatOrientation): SplatOrientation {
   return { ...orientation, rotationCount: (orientation.rotationCount + 1) % 4 };
 }
 
-export function isUpright({ flipCount, rotationCount }: SplatOrientation): boolean {
-  return flipCount === 0 && rotationCount === 0;
-}
-
 /**
  * Maps file coordinates to a Y-up frame with the centre of `bounds` at the origin. Most files are
  * Y-down, so upright is a half turn about Z, as in SuperSplat. One flip makes a Z-up file upright.

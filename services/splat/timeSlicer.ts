@@ -1,4 +1,4 @@
-import { AppError } from '@/utils/appError';
+import { throwIfCancelled } from '@/utils/cancellation';
 
 /** Splits long work into slices, since Hermes has no Worker. Aborting rejects with 'cancelled'. */
 export interface TimeSlicer {
@@ -14,6 +14,8 @@ export interface TimeSlicer {
 
 /** For work behind a progress indicator. */
 export const LOADING_SLICE_DURATION_MS = 12;
+/** For work between frames. A slice overruns this by up to one batch. */
+export const SORT_SLICE_DURATION_MS = 2;
 
 export function createTimeSlicer(sliceDurationMs: number, signal: AbortSignal): TimeSlicer {
   let deadline = performance.now() + sliceDurationMs;
@@ -24,7 +26,7 @@ export function createTimeSlicer(sliceDurationMs: number, signal: AbortSignal): 
 
   async function startNextSlice(): Promise<void> {
     await new Promise((resolve) => setTimeout(resolve, 0));
-    if (signal.aborted) throw new AppError('cancelled', 'signal was aborted');
+    throwIfCancelled(signal);
     deadline = performance.now() + sliceDurationMs;
   }
 

@@ -1,0 +1,58 @@
+import { useMemo } from 'react';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { CameraMotion, ImmersiveSession } from '@/stores/splat/immersiveSession';
+import { clampNumber } from '@/utils/numbers';
+
+/** A pinch's reported velocity spikes as the fingers lift. */
+const MAX_ZOOM_VELOCITY = 2;
+
+function createOrbitGesture(session: ImmersiveSession, hasInertia: boolean): ComposedGesture {
+  function endMotion(velocity: CameraMotion, isCompleted: boolean): void {
+    if (hasInertia && isCompleted) session.startInertia(velocity);
+  }
+
+  const orbit = Gesture.Pan()
+    .withTestId('splat-orbit')
+    .runOnJS(true)
+    .maxPointers(1)
+    .onBegin(() => session.stopInertia())
+    .onChange(({ changeX, changeY }) => session.moveCamera({ orbitX: changeX, orbitY: changeY }))
+    .onEnd(({ velocityX, velocityY }, isCompleted) =>
+      endMotion({ orbitX: velocityX, orbitY: velocityY }, isCompleted),
+    );
+  const pan = Gesture.Pan()
+    .withTestId('splat-pan')
+    .runOnJS(true)
+    .minPointers(2)
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => session.moveCamera({ panX: changeX, panY: changeY }))
+    .onEnd(({ velocityX, velocityY }, isCompleted) =>
+      endMotion({ panX: velocityX, panY: velocityY }, isCompleted),
+    );
+  const zoom = Gesture.Pinch()
+    .withTestId('splat-zoom')
+    .runOnJS(true)
+    .onChange(({ scaleChange }) => {
+      if (scaleChange > 0) session.moveCamera({ zoom: Math.log(scaleChange) });
+    })
+    .onEnd(({ velocity }, isCompleted) =>
+      endMotion(
+        { zoom: clampNumber(velocity || 0, -MAX_ZOOM_VELOCITY, MAX_ZOOM_VELOCITY) },
+        isCompleted,
+      ),
+    );
+  const doubleTap = Gesture.Tap()
+    .withTestId('splat-double-tap')
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .onStart(() => session.resetCamera());
+
+  return Gesture.Race(doubleTap, Gesture.Simultaneous(orbit, pan, zoom));
+}
+
+export function useOrbitGesture(session: ImmersiveSession): ComposedGesture {
+  const isMotionReduced = useReducedMotion();
+  return useMemo(() => createOrbitGesture(session, !isMotionReduced), [session, isMotionReduced]);
+}
