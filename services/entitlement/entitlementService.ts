@@ -21,21 +21,15 @@ export function createEntitlementService(
     return repository.getRecord(SINGLETON_ID) ?? FREE_ENTITLEMENT;
   }
 
-  /** Resolves with whether it was stored. It applies either way, until the app restarts. */
-  async function applyEntitlement(entitlement: Entitlement): Promise<boolean> {
-    try {
-      await repository.writeRecord(SINGLETON_ID, () => entitlement);
-      return true;
-    } catch {
-      repository.setRecordInMemory(SINGLETON_ID, entitlement);
-      return false;
-    }
-  }
-
   async function activatePro(transactionId: string): Promise<void> {
     const verifiedAt = new Date().toISOString();
     const isStored = await runMutation(() =>
-      applyEntitlement({ ...FREE_ENTITLEMENT, isPro: true, transactionId, verifiedAt }),
+      repository.applyRecord(SINGLETON_ID, {
+        ...FREE_ENTITLEMENT,
+        isPro: true,
+        transactionId,
+        verifiedAt,
+      }),
     );
     // The store delivers an unfinished transaction again at the next launch.
     if (isStored) await billing.finishTransaction(transactionId);
@@ -44,7 +38,7 @@ export function createEntitlementService(
   async function recordFailedVerification(): Promise<void> {
     const entitlement = getEntitlement();
     if (!entitlement.isPro || entitlement.hasFailedVerification) return;
-    await applyEntitlement({ ...entitlement, hasFailedVerification: true });
+    await repository.applyRecord(SINGLETON_ID, { ...entitlement, hasFailedVerification: true });
   }
 
   /** A failure is ignored if the entitlement has changed since `entitlementAtQuery`. */

@@ -113,6 +113,17 @@ export class RecordRepository<Value> {
     return record;
   }
 
+  /** For a change that must apply even on a full disk. Resolves with whether it was stored. */
+  async applyRecord(id: string, record: Value): Promise<boolean> {
+    try {
+      await this.writeRecord(id, () => record);
+      return true;
+    } catch {
+      this.setRecordInMemory(id, record);
+      return false;
+    }
+  }
+
   /** Skips unknown ids. The journal entry commits a delete, so it needs no free space. */
   async deleteRecords(ids: string[]): Promise<void> {
     const revision = this.revisions.allocateRevision();
@@ -131,8 +142,7 @@ export class RecordRepository<Value> {
     for (const { entry, paths } of deletions) await this.finishDelete(entry, paths);
   }
 
-  /** Stores nothing. For a change that must apply although its write failed. */
-  setRecordInMemory(id: string, record: Value | undefined): void {
+  private setRecordInMemory(id: string, record: Value | undefined): void {
     const previousRecord = this.recordsById.get(id);
     if (record) this.recordsById.set(id, record);
     else this.recordsById.delete(id);

@@ -2,7 +2,7 @@ import { CAPTURE_KIND } from '@/services/captures/captureKind';
 import { DRAFT_KIND } from '@/services/drafts/draftKind';
 import { ENTITLEMENT_KIND } from '@/services/entitlement/entitlementKind';
 import { MODEL_KIND } from '@/services/models/modelKind';
-import { removePlacements } from '@/services/models/placements';
+import { removeModelReferences } from '@/services/models/modelReferences';
 import { SETTINGS_KIND } from '@/services/settings/settingsKind';
 import { SPACE_KIND } from '@/services/spaces/spaceKind';
 import type { Capture } from '@/types/capture';
@@ -29,7 +29,7 @@ export async function loadRepositories(stores: Stores): Promise<Repositories> {
   const entitlement = new RecordRepository(stores, ENTITLEMENT_KIND);
   const settings = new RecordRepository(stores, SETTINGS_KIND);
   const models = new RecordRepository(stores, MODEL_KIND, (modelId) =>
-    removePlacements(modelId, spaces, drafts),
+    removeModelReferences(modelId, { spaces, drafts, settings }),
   );
 
   await Promise.all(
