@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@shopify',
   'nanoevents',
+  'quickselect',
   'standard-navigation',
   'three',
   'uuid',

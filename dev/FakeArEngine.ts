@@ -203,6 +203,7 @@ export class FakeArEngine implements ArEngine {
     const item = scene.addItem(modelUri, pose, options);
     try {
       item.boundsMeters = await this.media.loadModelBounds(modelUri);
+      item.loadTimeMs = Date.now();
     } catch (error) {
       if (scene.items.get(item.itemId) === item) scene.removeModel(item.itemId);
       throw error;

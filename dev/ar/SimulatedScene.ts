@@ -12,6 +12,7 @@ export interface SimulatedItem extends PlaceOptions {
   transform: Matrix4;
   /** Zero until the model has loaded. */
   boundsMeters: Vector3;
+  loadTimeMs: number | null;
   playback: SimulatedPlayback | null;
 }
 
@@ -45,6 +46,7 @@ export class SimulatedScene {
       modelUri,
       transform: pose,
       boundsMeters: [0, 0, 0],
+      loadTimeMs: null,
       playback: null,
     };
     this.removeModel(item.itemId);

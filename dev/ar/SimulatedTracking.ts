@@ -50,7 +50,7 @@ const PROBLEM_STATES: Record<ArScenario['trackingProblem'], TrackingState | null
 };
 
 interface TrackingDelegate {
-  emitter: Pick<Emitter<ArEngineEvents>, 'emit'>;
+  emitter: Emitter<ArEngineEvents>;
   getScenario(): ArScenario;
   hasItemAnchor(): boolean;
   /** Runs before the events that report relocalization. */

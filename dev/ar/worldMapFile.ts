@@ -2,6 +2,8 @@ import { strFromU8, strToU8 } from 'fflate';
 import * as v from 'valibot';
 
 import type { FakeFileStore } from '@/dev/FakeFileStore';
+import { writeFileBytes } from '@/dev/fileBytes';
+import type { FileStore } from '@/types/fileStore';
 import { AppError } from '@/utils/appError';
 
 const PoseSchema = v.pipe(v.array(v.number()), v.length(16));
@@ -13,11 +15,11 @@ const WorldMapSchema = v.object({
 export type WorldMap = v.InferOutput<typeof WorldMapSchema>;
 
 export function writeWorldMap(
-  fileStore: FakeFileStore,
+  fileStore: FileStore,
   outputUri: string,
   worldMap: WorldMap,
 ): Promise<void> {
-  return fileStore.writeFile(outputUri, strToU8(JSON.stringify(worldMap)));
+  return writeFileBytes(fileStore, outputUri, strToU8(JSON.stringify(worldMap)));
 }
 
 export async function readWorldMap(fileStore: FakeFileStore, uri: string): Promise<WorldMap> {
