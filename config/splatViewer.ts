@@ -12,7 +12,7 @@ export const SPLAT_PRESETS: SplatPreset[] = [
 export const TABLE_FIT_METERS = 0.6;
 
 /** The opening camera angle, which thumbnails share, in radians. Positive pitch looks down. */
-export const INITIAL_ORBIT_YAW = 0.5;
+export const INITIAL_ORBIT_YAW = -0.3;
 export const INITIAL_ORBIT_PITCH = 0.35;
 
 /** Thumbnails and Tabletop AR hide splats beyond this many radii of the subject bounds. */
