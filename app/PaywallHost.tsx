@@ -18,7 +18,7 @@ export function PaywallHost(): ReactElement | null {
 
   if (!reason) return null;
   return (
-    <ModalLayer label="Roomtack Pro" onDismiss={closePaywall}>
+    <ModalLayer kind="paywall" label="Roomtack Pro" onDismiss={closePaywall}>
       <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={StyleSheet.absoluteFill}>
         <PaywallScreen reason={reason} onClose={closePaywall} />
       </Animated.View>

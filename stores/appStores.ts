@@ -2,6 +2,7 @@ import type { AppServices } from '@/types/services/appServices';
 
 import { createDialogStore, type DialogStore } from './dialogStore';
 import { createImportStore, type ImportStore } from './importStore';
+import { createModalStore, type ModalStore } from './modalStore';
 import { createPaywallStore, type PaywallStore } from './paywallStore';
 import { createToastStore, type ToastStore } from './toastStore';
 
@@ -9,6 +10,7 @@ import { createToastStore, type ToastStore } from './toastStore';
 export interface AppStores {
   dialogStore: DialogStore;
   importStore: ImportStore;
+  modalStore: ModalStore;
   paywallStore: PaywallStore;
   toastStore: ToastStore;
 }
@@ -17,6 +19,7 @@ export function createAppStores(services: AppServices): AppStores {
   return {
     dialogStore: createDialogStore(),
     importStore: createImportStore(services),
+    modalStore: createModalStore(),
     paywallStore: createPaywallStore(services.entitlement),
     toastStore: createToastStore(),
   };

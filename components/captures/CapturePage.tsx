@@ -38,7 +38,7 @@ export function CapturePage({ capture, isVisible }: CapturePageProps): ReactElem
       contentContainerStyle={styles.media}
     >
       <Image
-        alt={capture.type === 'photo' ? 'Photo' : 'Video'}
+        accessibilityLabel={capture.type === 'photo' ? 'Photo' : 'Video'}
         source={fileStore.getUri(capture.posterPath ?? capture.filePath)}
         cachePolicy="memory"
         contentFit="contain"

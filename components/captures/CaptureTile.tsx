@@ -46,7 +46,7 @@ export function CaptureTile({
       style={[styles.tile, { backgroundColor: palette.divider }]}
     >
       <Image
-        alt=""
+        accessibilityLabel=""
         source={fileStore.getUri(capture.posterPath ?? capture.filePath)}
         recyclingKey={capture.id}
         cachePolicy="memory"

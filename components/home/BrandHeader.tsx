@@ -30,7 +30,7 @@ export function BrandHeader(): ReactElement {
   return (
     <View>
       <View style={styles.titleRow}>
-        <Image alt="" source={logoImage} style={styles.logo} />
+        <Image accessibilityLabel="" source={logoImage} style={styles.logo} />
         <Typography
           role="heading"
           variant="title"

@@ -28,7 +28,7 @@ function SofaIllustration(): ReactElement {
           />
         ))}
       </Svg>
-      <Image alt="" source={sofaImage} style={StyleSheet.absoluteFill} />
+      <Image accessibilityLabel="" source={sofaImage} style={StyleSheet.absoluteFill} />
     </View>
   );
 }

@@ -22,7 +22,7 @@ export function DialogHost(): ReactElement | null {
   if (!isOpen) return null;
   const { title, message, actions } = queue[0];
   return (
-    <ModalLayer role="alertdialog" label={title} onDismiss={() => closeDialog(null)}>
+    <ModalLayer kind="dialog" label={title} onDismiss={() => closeDialog(null)}>
       <View style={styles.container}>
         <Animated.View
           entering={FadeInDown.duration(180)}

@@ -30,7 +30,7 @@ function EmptyRoomIllustration(): ReactElement {
           strokeLinecap="round"
         />
       </Svg>
-      <Image alt="" source={plantImage} style={styles.plant} />
+      <Image accessibilityLabel="" source={plantImage} style={styles.plant} />
     </View>
   );
 }

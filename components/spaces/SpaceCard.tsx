@@ -44,7 +44,7 @@ export function SpaceCard({ space, onPress, onShowOptions }: SpaceCardProps): Re
         style={[styles.card, { backgroundColor: palette.card }]}
       >
         <Image
-          alt=""
+          accessibilityLabel=""
           source={fileStore.getUri(space.thumbnailPath)}
           cachePolicy="memory"
           draggable={false}

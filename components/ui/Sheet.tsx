@@ -114,7 +114,7 @@ export function Sheet({
   if (!isOpen) return null;
   return (
     <Portal>
-      <ModalLayer label={panelProps.title} onDismiss={panelProps.onClose}>
+      <ModalLayer kind="sheet" label={panelProps.title} onDismiss={panelProps.onClose}>
         <SheetPanel {...panelProps} />
       </ModalLayer>
     </Portal>
