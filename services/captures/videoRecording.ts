@@ -1,8 +1,8 @@
 import type { Capture } from '@/types/capture';
 import type { AppServices } from '@/types/services/appServices';
 
-/** Enough for a short video. The engine rejects if a longer one fills the disk. */
-const MIN_VIDEO_SIZE_BYTES = 50_000_000;
+/** A video that fills the disk cannot be finished, so the longest one must fit before it starts. */
+const MAX_VIDEO_SIZE_BYTES = 200_000_000;
 const POSTER_DIMENSION_PIXELS = 960;
 
 export interface VideoRecording {
@@ -23,7 +23,7 @@ export async function startVideoRecording(
     throw error;
   }
 
-  await storage.requireAvailableBytes(MIN_VIDEO_SIZE_BYTES);
+  await storage.requireAvailableBytes(MAX_VIDEO_SIZE_BYTES);
   await arEngine
     .capturePhoto(posterUri, { maxDimensionPixels: POSTER_DIMENSION_PIXELS })
     .catch(deleteFilesAndRethrow);
