@@ -27,7 +27,7 @@ export async function renderApp(services = createFakeServices()): Promise<FakeSe
     </SafeAreaProvider>,
   );
   await advanceTime(0);
-  await screen.findByText('Roomtack');
+  await screen.findByText('Roomtack', { includeHiddenElements: true });
   return services;
 }
 

@@ -3,7 +3,7 @@ import { copySourceFile } from '@/dev/fakeExternalFiles';
 import { FakeObjectCapture } from '@/dev/FakeObjectCapture';
 import { createFakeObjectCaptureView } from '@/dev/FakeObjectCaptureView';
 import { encodeCanvas } from '@/dev/rendering/canvas';
-import { createBrowserAr } from '@/dev/rendering/createBrowserAr';
+import { createBrowserAr, type BrowserAr } from '@/dev/rendering/createBrowserAr';
 import { createBrowserModelInspector } from '@/dev/rendering/createBrowserModelInspector';
 import { createBrowserStores } from '@/dev/storage/browserStores';
 import type { PlatformServices } from '@/types/platformServices';
@@ -12,7 +12,8 @@ import { chooseFiles, downloadFile } from './browserFiles';
 import { readCatalogModel, SCANNED_MODEL_NAME } from './sampleContent';
 
 type BrowserServiceName = 'modelInspector' | 'documentPicker' | 'shareSheet' | 'glSnapshotWriter';
-export type BrowserServices = Omit<FakeServices, BrowserServiceName> &
+export type BrowserServices = BrowserAr &
+  Omit<FakeServices, BrowserServiceName> &
   Pick<PlatformServices, BrowserServiceName>;
 
 /** The stand-ins of the unit tests, with real files and pictures where a browser can make them. */

@@ -20,10 +20,10 @@ export interface SampleData {
 export const SCANNED_MODEL_NAME = 'Fiddle-leaf fig';
 
 const LIVING_ROOM: SamplePlacement[] = [
-  ['Three-seat sofa', -0.55, -2.2, 0],
-  ['Coffee table', -0.4, -0.95, 0],
-  ['Armchair', -1.45, -0.75, 65],
-  ['Floor lamp', -1.97, -2.35, 0],
+  ['Three-seat sofa', -0.6, -2.3, 0],
+  ['Coffee table', -0.2, -1.05, 0],
+  ['Armchair', -1.38, -1.05, 50],
+  ['Floor lamp', -1.995, -2.4, 0],
 ];
 const READING_CORNER: SamplePlacement[] = [
   ['Armchair', -0.75, -1.2, 15],

@@ -19,6 +19,11 @@ import {
 
 const PHOTO_SIZE_PIXELS = 1400;
 const VIDEO_DURATION_MS = 2000;
+/** Centres the furniture, so that a cropped thumbnail shows all of it. */
+const PHOTO_FRAMING = {
+  viewSize: { width: 414, height: 736 },
+  orientation: { yawDegrees: 12, pitchDegrees: -11 },
+};
 
 type SeedServices = Omit<AppServices, keyof BrowserServices> & BrowserServices;
 
@@ -122,12 +127,15 @@ async function seedModel(
 
 async function seedRooms(services: SeedServices, data: SampleData): Promise<void> {
   const { arEngine } = services;
+  const { viewSize, orientation } = arEngine.camera;
+  Object.assign(arEngine.camera, PHOTO_FRAMING);
   arEngine.setScenario({ mappingStatus: 'mapped' });
   await arEngine.start();
   await new Promise<void>((resolve) => arEngine.addListener('planeFound', resolve));
   for (const [name, layout] of Object.entries(data.spaces)) await seedSpace(services, name, layout);
   if (data.hasCaptures) await seedCaptures(services);
   await arEngine.stopSession();
+  Object.assign(arEngine.camera, { viewSize, orientation });
 }
 
 /** Writes `data` through the app's own services. Call it before applying a scenario. */

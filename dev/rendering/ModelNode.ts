@@ -3,7 +3,7 @@ import { clone as cloneWithSkeletons } from 'three/examples/jsm/utils/SkeletonUt
 
 import type { ModelState } from './frameState';
 import { createContactShadow, createOutline } from './indicators';
-import type { LoadedModel } from './loadModel';
+import { replaceMaterials, type LoadedModel } from './loadModel';
 
 const GHOST_OPACITY = 0.6;
 /** A flatter model, such as a rug, blocks no ambient light. */
@@ -28,10 +28,7 @@ export class ModelNode {
     const content = cloneWithSkeletons(model.root);
     content.traverse((object) => {
       if (!isGhost || !(object instanceof Mesh)) return;
-      const { material } = object;
-      object.material = Array.isArray(material)
-        ? material.map(createGhostMaterial)
-        : createGhostMaterial(material);
+      replaceMaterials(object, createGhostMaterial);
       object.castShadow = false;
     });
     this.outline = createOutline(model.size);

@@ -3,7 +3,7 @@ import { Color, Group, PerspectiveCamera, Scene, Vector3 } from 'three';
 import type { FakeFileStore } from '@/dev/FakeFileStore';
 import { invertPose } from '@/utils/pose';
 
-import { renderScene } from './canvas';
+import { renderScene, type RenderQuality } from './canvas';
 import { createRoom } from './createRoom';
 import type { FrameState, ModelState } from './frameState';
 import { createMeasurementLine, createReticle, createSurfaceIndicator } from './indicators';
@@ -41,7 +41,7 @@ export class RoomRenderer {
     return frame.models.filter(({ modelUri }) => !this.modelsByUri.has(modelUri)).length;
   }
 
-  renderFrame(frame: FrameState, target: CanvasRenderingContext2D): void {
+  renderFrame(frame: FrameState, target: CanvasRenderingContext2D, quality: RenderQuality): void {
     const { worldRoot, camera, reticle } = this;
     worldRoot.clear().add(camera);
     worldRoot.matrix.fromArray(invertPose(frame.roomPose));
@@ -58,7 +58,7 @@ export class RoomRenderer {
       const { start, end } = frame.measurementLine;
       worldRoot.add(createMeasurementLine(new Vector3(...start), new Vector3(...end)));
     }
-    renderScene(this.scene, camera, target);
+    renderScene(this.scene, camera, target, quality);
   }
 
   private addModelNode(state: ModelState): void {

@@ -1,14 +1,17 @@
-import { NeutralToneMapping, WebGLRenderer, type Camera, type Scene } from 'three';
+import { WebGLRenderer, type Camera, type Scene } from 'three';
 
 const JPEG_QUALITY = 0.9;
+/** Used instead of multisampling, which a context cannot turn off for drafts. */
+const SUPERSAMPLING_FACTOR = 1.5;
+
+export type RenderQuality = 'draft' | 'final';
 
 let sharedRenderer: WebGLRenderer | undefined;
 
 /** Created on first use, because software WebGL is slow to start. */
 function getRenderer(): WebGLRenderer {
   if (sharedRenderer === undefined) {
-    sharedRenderer = new WebGLRenderer({ alpha: true, antialias: true });
-    sharedRenderer.toneMapping = NeutralToneMapping;
+    sharedRenderer = new WebGLRenderer({ alpha: true });
     sharedRenderer.shadowMap.enabled = true;
   }
   return sharedRenderer;
@@ -22,14 +25,22 @@ export function createCanvasContext(width: number, height: number): CanvasRender
   return context;
 }
 
-export function renderScene(scene: Scene, camera: Camera, target: CanvasRenderingContext2D): void {
+/** A draft has no antialiasing. */
+export function renderScene(
+  scene: Scene,
+  camera: Camera,
+  target: CanvasRenderingContext2D,
+  quality: RenderQuality,
+): void {
   const renderer = getRenderer();
-  const { width, height } = target.canvas;
+  const factor = quality === 'final' ? SUPERSAMPLING_FACTOR : 1;
+  const width = Math.round(target.canvas.width * factor);
+  const height = Math.round(target.canvas.height * factor);
   if (renderer.domElement.width !== width || renderer.domElement.height !== height) {
     renderer.setSize(width, height, false);
   }
   renderer.render(scene, camera);
-  target.drawImage(renderer.domElement, 0, 0);
+  target.drawImage(renderer.domElement, 0, 0, target.canvas.width, target.canvas.height);
 }
 
 /** Reads the canvas synchronously, so a WebGL frame needs no preserved drawing buffer. */

@@ -4,6 +4,7 @@ import type { FakeFileStore } from '@/dev/FakeFileStore';
 import type { PhotoOptions } from '@/types/arEngine';
 import type { PlatformServices } from '@/types/platformServices';
 
+import { ArViewport } from './ArViewport';
 import { createCanvasContext, encodeCanvas } from './canvas';
 import { createArView } from './createArView';
 import { getFrameState } from './frameState';
@@ -12,8 +13,9 @@ import { RoomRenderer } from './RoomRenderer';
 const PHOTO_PIXEL_RATIO = 2;
 const VIDEO_FRAME_INTERVAL_MS = 200;
 
-interface BrowserAr {
+export interface BrowserAr {
   arEngine: FakeArEngine;
+  arViewport: ArViewport;
   ArView: PlatformServices['ArView'];
 }
 
@@ -58,7 +60,7 @@ export function createBrowserAr(fileStore: FakeFileStore): BrowserAr {
     const pixelRatio = Math.min(PHOTO_PIXEL_RATIO, maxDimensionPixels / Math.max(width, height));
     const context = createCanvasContext(width * pixelRatio, height * pixelRatio);
     const { canvas } = context;
-    getRenderer().renderFrame(getFrameState(arEngine, false), context);
+    getRenderer().renderFrame(getFrameState(arEngine, false), context, 'final');
     if (overlayUri !== undefined) {
       const overlay = new Blob([(await fileStore.readFile(overlayUri)).slice()]);
       context.drawImage(await createImageBitmap(overlay), 0, 0, canvas.width, canvas.height);
@@ -76,10 +78,11 @@ export function createBrowserAr(fileStore: FakeFileStore): BrowserAr {
       const signature = JSON.stringify(frame);
       // The stream gets a frame only after a draw call, and a copy is cheaper than a render.
       if (signature === drawnSignature) context.drawImage(context.canvas, 0, 0);
-      else getRenderer().renderFrame(frame, context);
+      else getRenderer().renderFrame(frame, context, 'draft');
       drawnSignature = signature;
     });
   }
 
-  return { arEngine, ArView: createArView(arEngine, getRenderer) };
+  const arViewport = new ArViewport(arEngine, getRenderer);
+  return { arEngine, arViewport, ArView: createArView(arViewport) };
 }

@@ -18,7 +18,7 @@ function renderThumbnail({ root, size }: LoadedModel): Uint8Array {
   camera.lookAt(new Vector3());
 
   const context = createCanvasContext(THUMBNAIL_SIZE_PIXELS, THUMBNAIL_SIZE_PIXELS);
-  renderScene(new Scene().add(createLights(), root), camera, context);
+  renderScene(new Scene().add(createLights(), root), camera, context, 'final');
   return encodeCanvas(context.canvas, 'png');
 }
 

@@ -17,6 +17,7 @@ import {
   paintFloor,
   paintGarden,
   paintPrint,
+  paintTabletop,
   paintWall,
   type TexturePainter,
 } from './roomTextures';
@@ -121,7 +122,9 @@ function createTable(): Group {
     -topThickness / 2,
     0,
   );
-  const material = new MeshLambertMaterial({ color: WALNUT_COLOR });
+  const material = new MeshLambertMaterial({
+    map: createTexture([width, depth], 400, paintTabletop),
+  });
   const table = new Group();
   for (const geometry of [topGeometry, ...legGeometries]) {
     table.add(
@@ -136,6 +139,6 @@ function createTable(): Group {
 export function createRoom(): Group {
   const walls = [0, 1, 2, 3].map(createWall);
   walls[0].add(createWindow().translateX(-1.25).translateY(1.65));
-  walls[0].add(createFramedPrint().translateX(0.1).translateY(1.6));
+  walls[0].add(createFramedPrint().translateX(0.05).translateY(1.5));
   return new Group().add(createFloor(), ...walls, createTable());
 }

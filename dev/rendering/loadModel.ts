@@ -1,5 +1,15 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { AnimationClip, Box3, Group, Mesh, MeshStandardMaterial, Vector3 } from 'three';
+import {
+  AnimationClip,
+  Box3,
+  Group,
+  Mesh,
+  MeshLambertMaterial,
+  Vector3,
+  type BufferGeometry,
+  type Material,
+  type MeshStandardMaterial,
+} from 'three';
 import { USDCParser } from 'three/examples/jsm/loaders/usd/USDCParser.js';
 import { USDLoader } from 'three/examples/jsm/loaders/USDLoader.js';
 
@@ -9,8 +19,6 @@ import { AppError } from '@/utils/appError';
 /** USD's default, which RealityKit applies. USDLoader assumes 1 instead. */
 const DEFAULT_METERS_PER_UNIT = 0.01;
 const CRATE_SIGNATURE = 'PXR-USDC';
-/** The scenes have no environment map, without which a pure metal renders black. */
-const MAX_METALNESS = 0.5;
 
 export interface LoadedModel {
   /** In meters with +Y up. Its origin is the bottom centre of its bounds. */
@@ -29,6 +37,31 @@ function hasMetersPerUnit(usdzBytes: Uint8Array): boolean {
   return 'metersPerUnit' in specsByPath['/'].fields;
 }
 
+export function replaceMaterials<Source extends Material>(
+  mesh: Mesh<BufferGeometry, Source | Source[]>,
+  convertMaterial: (material: Source) => Material,
+): void {
+  const { material } = mesh;
+  Object.assign(mesh, {
+    material: Array.isArray(material) ? material.map(convertMaterial) : convertMaterial(material),
+  });
+}
+
+/** Physically based shading is slow in software WebGL. */
+function createDiffuseMaterial(material: MeshStandardMaterial): Material {
+  const { color, map, emissive, emissiveMap, opacity, transparent, alphaTest, side } = material;
+  return new MeshLambertMaterial({
+    color,
+    map,
+    emissive,
+    emissiveMap,
+    opacity,
+    transparent,
+    alphaTest,
+    side,
+  });
+}
+
 async function parseUsdz(bytes: Uint8Array): Promise<LoadedModel> {
   const content = await new Promise<Group>((resolve, reject) => {
     new USDLoader().parse(bytes.slice().buffer, '', resolve, reject);
@@ -37,9 +70,7 @@ async function parseUsdz(bytes: Uint8Array): Promise<LoadedModel> {
   content.traverse((object) => {
     if (!(object instanceof Mesh)) return;
     Object.assign(object, { castShadow: true, receiveShadow: true, frustumCulled: false });
-    if (object.material instanceof MeshStandardMaterial) {
-      object.material.metalness = Math.min(object.material.metalness, MAX_METALNESS);
-    }
+    replaceMaterials(object, createDiffuseMaterial);
   });
 
   content.updateMatrixWorld(true);

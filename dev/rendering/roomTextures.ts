@@ -111,6 +111,11 @@ export const paintFloor: TexturePainter = (context, width, height) => {
   paintSunlight(context);
 };
 
+export const paintTabletop: TexturePainter = (context, _width, height) => {
+  const grainColors = Array.from({ length: 160 }, () => `hsl(27 30% ${getRandomNumber(38, 45)}%)`);
+  fillGradient(context, [0, 0, 0, height], grainColors);
+};
+
 export const paintWall: TexturePainter = (context, width, height) => {
   fillGradient(context, [0, 0, 0, height], ['#ece7df', '#f1ede6', '#ebe6dd', '#d9d1c4']);
   shadeCorners(context, width, height);

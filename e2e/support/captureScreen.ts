@@ -20,10 +20,8 @@ function isPageSettled(): boolean {
       ({ playState, effect }) =>
         playState === 'running' && effect?.getTiming().iterations !== Infinity,
     );
-  const hasPendingArFrame = document
-    .querySelector('[data-render-state=pending]')
-    ?.checkVisibility();
-  return !hasLoadingImage && !hasFiniteAnimation && !hasPendingArFrame;
+  if (hasLoadingImage || hasFiniteAnimation) return false;
+  return window.preview.services.arViewport.drawFinalFrame();
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {

@@ -1,0 +1,2 @@
+// Metro adds an imported stylesheet to the page.
+declare module '*.css';
