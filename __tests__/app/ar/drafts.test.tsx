@@ -1,0 +1,139 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  dragScene,
+  FLOOR_POINTS,
+  leaveArSession,
+  performAction,
+  placeModel,
+  readStoredRecords,
+  renderSessionWithItem,
+  saveSpace,
+  updateSpace,
+} from '@/__tests__/support/arActions';
+import { getPosesInRoom, matchNumbers } from '@/__tests__/support/poses';
+import { advanceTime, restartApp } from '@/__tests__/support/renderApp';
+import { setDiskFull } from '@/__tests__/support/storage';
+import { pressButton } from '@/__tests__/support/userActions';
+import { RELOCALIZATION_TIMEOUT_MS } from '@/config/limits';
+import { MAPPED_DELAY_MS } from '@/dev/ar/SimulatedTracking';
+import { createFakeServices, type FakeServices } from '@/dev/createFakeServices';
+import { DRAFT_DEBOUNCE_MS, DRAFT_SCAN_INTERVAL_MS } from '@/stores/ar/draftWriter';
+
+async function restartAndContinueDraft(services: FakeServices): Promise<void> {
+  await advanceTime(DRAFT_DEBOUNCE_MS);
+  await restartApp(services);
+  await pressButton('Continue');
+  await advanceTime(MAPPED_DELAY_MS);
+}
+
+it('relocalizes a draft, including the edits made after its world map', async () => {
+  const services = await renderSessionWithItem();
+  services.arEngine.setScenario({ hasAnchorShift: true });
+  await advanceTime(DRAFT_DEBOUNCE_MS);
+  await dragScene(FLOOR_POINTS[0], FLOOR_POINTS[2]);
+  await placeModel('Floor lamp', FLOOR_POINTS[1]);
+  const expectedPoses = getPosesInRoom(services.arEngine);
+
+  await restartAndContinueDraft(services);
+
+  expect(getPosesInRoom(services.arEngine)).toEqual(expectedPoses.map(matchNumbers));
+});
+
+it('aligns a draft by hand when the room was never mapped', async () => {
+  const services = createFakeServices();
+  services.arEngine.setScenario({ mappingStatus: 'limited' });
+  await renderSessionWithItem('Armchair', services);
+
+  await restartAndContinueDraft(services);
+  await pressButton('Place layout here');
+
+  expect(services.arEngine.getItems()).toHaveLength(1);
+});
+
+it('adds a world map to the draft once the room is mapped', async () => {
+  const services = createFakeServices();
+  services.arEngine.setScenario({ mappingStatus: 'limited' });
+  await renderSessionWithItem('Armchair', services);
+  await advanceTime(DRAFT_DEBOUNCE_MS);
+
+  await performAction(() => services.arEngine.setScenario({ mappingStatus: 'mapped' }));
+  await advanceTime(DRAFT_DEBOUNCE_MS);
+
+  const { drafts } = await readStoredRecords(services);
+  expect(drafts).toMatchObject([{ worldMapPath: expect.any(String) }]);
+});
+
+it('writes at most one world map per DRAFT_SCAN_INTERVAL_MS', async () => {
+  const { arEngine } = await renderSessionWithItem();
+  const getWorldMap = jest.spyOn(arEngine, 'getWorldMap');
+
+  await advanceTime(DRAFT_DEBOUNCE_MS);
+  await pressButton('Duplicate');
+  await advanceTime(DRAFT_SCAN_INTERVAL_MS);
+  expect(getWorldMap).toHaveBeenCalledTimes(1);
+
+  await pressButton('Duplicate');
+  await advanceTime(DRAFT_DEBOUNCE_MS);
+  expect(getWorldMap).toHaveBeenCalledTimes(2);
+});
+
+it('writes the draft without delay when the session is interrupted', async () => {
+  const services = await renderSessionWithItem();
+  await performAction(() => services.arEngine.setInterrupted(true));
+  expect((await readStoredRecords(services)).drafts).toHaveLength(1);
+});
+
+it('changes a Space only when its continued draft is saved with Update', async () => {
+  const services = await renderSessionWithItem();
+  await saveSpace('Den');
+  await pressButton('Duplicate');
+
+  await restartAndContinueDraft(services);
+  expect((await readStoredRecords(services)).spaces[0].items).toHaveLength(1);
+  await updateSpace();
+
+  expect(await readStoredRecords(services)).toMatchObject({
+    spaces: [{ items: [{}, {}] }],
+    drafts: [],
+  });
+});
+
+it('deletes the draft and its files on "Discard changes"', async () => {
+  const services = await renderSessionWithItem();
+  await advanceTime(DRAFT_DEBOUNCE_MS);
+
+  await leaveArSession();
+  await pressButton('Discard changes');
+
+  expect(services.fileStore.listAllUris()).toEqual([]);
+  expect((await readStoredRecords(services)).drafts).toEqual([]);
+});
+
+it('can keep the draft when leaving a failed session', async () => {
+  const { arEngine } = await renderSessionWithItem();
+  await performAction(() => arEngine.failSession());
+
+  await pressButton('Back');
+  await pressButton('Keep as draft');
+
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+});
+
+it('keeps a draft that is opened without restoring', async () => {
+  const services = await renderSessionWithItem();
+  services.arEngine.setScenario({ canRelocalize: false });
+  await restartAndContinueDraft(services);
+  await advanceTime(RELOCALIZATION_TIMEOUT_MS);
+
+  await pressButton('Open without restoring');
+  await advanceTime(MAPPED_DELAY_MS);
+
+  expect((await readStoredRecords(services)).drafts).toMatchObject([{ items: [{}] }]);
+});
+
+it('says so when the draft cannot be written', async () => {
+  setDiskFull(await renderSessionWithItem(), true);
+  await advanceTime(DRAFT_DEBOUNCE_MS);
+  expect(screen.getByText("Couldn't back up your unsaved changes")).toBeOnTheScreen();
+});

@@ -1,0 +1,199 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  dragScene,
+  FLOOR_POINTS,
+  openSpace,
+  performAction,
+  readStoredRecords,
+  renderAppWithSpace,
+  renderSessionWithItem,
+  startArSession,
+  tapScene,
+  twistScene,
+  updateSpace,
+} from '@/__tests__/support/arActions';
+import { getPosesInRoom, matchNumbers } from '@/__tests__/support/poses';
+import { createPlacedItem } from '@/__tests__/support/records';
+import { advanceTime, renderApp, restartApp } from '@/__tests__/support/renderApp';
+import { pressButton } from '@/__tests__/support/userActions';
+import { RELOCALIZATION_TIMEOUT_MS } from '@/config/limits';
+import { MAPPED_DELAY_MS, RELOCALIZATION_DELAY_MS } from '@/dev/ar/SimulatedTracking';
+import { getPosition, getYaw } from '@/utils/pose';
+
+async function renderTimedOutSpace() {
+  const services = await renderAppWithSpace('Den');
+  services.arEngine.setScenario({ canRelocalize: false });
+  await pressButton('Open Den');
+  await advanceTime(RELOCALIZATION_TIMEOUT_MS);
+  return services;
+}
+
+async function beginAlignment(): Promise<void> {
+  await pressButton('Place layout by hand');
+  await advanceTime(MAPPED_DELAY_MS);
+}
+
+describe('opening a Space', () => {
+  it('shows the thumbnail and the progress, and no items until it relocalizes', async () => {
+    const { arEngine } = await renderAppWithSpace('Den');
+    await pressButton('Open Den');
+
+    expect(screen.getByText('Move slowly around the room')).toBeOnTheScreen();
+    expect(screen.getByLabelText('The room when it was saved')).toBeOnTheScreen();
+    expect(screen.getByText('Searching')).toBeOnTheScreen();
+    await advanceTime(RELOCALIZATION_DELAY_MS - 1);
+    expect(screen.getByText('Limited tracking')).toBeOnTheScreen();
+    expect(arEngine.getItems()).toEqual([]);
+  });
+
+  it('reports items whose model is missing, and Update keeps their records', async () => {
+    const missingItems = [1, 2].map(() => createPlacedItem({ modelId: 'missing-model' }));
+    const services = await renderAppWithSpace('Den', [createPlacedItem(), ...missingItems]);
+
+    await openSpace('Den');
+    expect(screen.getByText('2 items could not be restored')).toBeOnTheScreen();
+    expect(services.arEngine.getItems()).toHaveLength(1);
+
+    await updateSpace();
+    const [{ items }] = (await readStoredRecords(services)).spaces;
+    expect(items.slice(1)).toEqual(missingItems);
+  });
+
+  it('searches for another 60 s on Retry', async () => {
+    await renderTimedOutSpace();
+
+    await pressButton('Retry');
+    expect(screen.getByText('Searching')).toBeOnTheScreen();
+    await advanceTime(RELOCALIZATION_TIMEOUT_MS);
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('cannot change the Space after "Open without restoring"', async () => {
+    const services = await renderTimedOutSpace();
+    const expectedRecords = await readStoredRecords(services);
+
+    await pressButton('Open without restoring');
+    await advanceTime(MAPPED_DELAY_MS);
+    await pressButton('Save');
+
+    expect(screen.queryByRole('button', { name: 'Update' })).toBeNull();
+    expect(services.arEngine.getItems()).toEqual([]);
+    expect(await readStoredRecords(services)).toEqual(expectedRecords);
+  });
+});
+
+describe('"Place layout by hand"', () => {
+  it('moves the layout with a tap and a drag', async () => {
+    const { arEngine } = await renderTimedOutSpace();
+    await beginAlignment();
+
+    await tapScene(FLOOR_POINTS[0]);
+    await dragScene(FLOOR_POINTS[0], FLOOR_POINTS[2]);
+
+    const expectedPosition = arEngine.camera.findSurfacePosition(FLOOR_POINTS[2])!;
+    expect(getPosition(arEngine.getItems()[0].transform)).toEqual(matchNumbers(expectedPosition));
+  });
+
+  it('turns the layout with a twist and with a button', async () => {
+    const { arEngine } = await renderTimedOutSpace();
+    await beginAlignment();
+
+    await twistScene(Math.PI / 6);
+    await pressButton('Turn clockwise');
+
+    expect(getYaw(arEngine.getItems()[0].transform)).toBeCloseTo((-35 * Math.PI) / 180);
+  });
+
+  it('leaves the Space untouched until Update', async () => {
+    const services = await renderTimedOutSpace();
+    const expectedSpaces = (await readStoredRecords(services)).spaces;
+
+    await beginAlignment();
+    await pressButton('Place layout here');
+
+    expect((await readStoredRecords(services)).spaces).toEqual(expectedSpaces);
+  });
+
+  it('restores the aligned poses after Update', async () => {
+    const services = await renderTimedOutSpace();
+    await beginAlignment();
+    await pressButton('Move left');
+    const expectedPoses = getPosesInRoom(services.arEngine);
+    await pressButton('Place layout here');
+    await updateSpace();
+
+    services.arEngine.setScenario({ canRelocalize: true, hasAnchorShift: true });
+    await restartApp(services);
+    await openSpace('Den');
+
+    expect(getPosesInRoom(services.arEngine)).toEqual([matchNumbers(expectedPoses[0])]);
+  });
+
+  it('rescues a Space whose world map is unreadable', async () => {
+    const services = await renderAppWithSpace('Den');
+    const [{ worldMapPath }] = (await readStoredRecords(services)).spaces;
+    await services.fileStore.deleteFile(worldMapPath);
+
+    await pressButton('Open Den');
+    expect(screen.getByText("Couldn't read this room's scan")).toBeOnTheScreen();
+    await beginAlignment();
+
+    expect(services.arEngine.getItems()).toHaveLength(1);
+  });
+
+  it('rescues unsaved items when tracking never resumes', async () => {
+    const { arEngine } = await renderSessionWithItem();
+    arEngine.setScenario({ canRelocalize: false });
+    await performAction(() => arEngine.setInterrupted(true));
+    await performAction(() => arEngine.setInterrupted(false));
+    await advanceTime(RELOCALIZATION_TIMEOUT_MS);
+    expect(screen.queryByRole('button', { name: 'Open without restoring' })).toBeNull();
+
+    await beginAlignment();
+
+    expect(arEngine.getItems()).toHaveLength(1);
+  });
+
+  it('rescues unsaved items and their history after a session failure', async () => {
+    const { arEngine } = await renderSessionWithItem();
+    await pressButton('Duplicate');
+    await performAction(() => arEngine.failSession());
+
+    await beginAlignment();
+    await pressButton('Place layout here');
+    const [expectedPose] = getPosesInRoom(arEngine);
+    await pressButton('Undo');
+
+    expect(getPosesInRoom(arEngine)).toEqual([matchNumbers(expectedPose)]);
+  });
+});
+
+describe('an interruption', () => {
+  it('pauses the session, which resumes with its items after relocalization', async () => {
+    const { arEngine } = await renderSessionWithItem();
+    const expectedPoses = getPosesInRoom(arEngine);
+
+    await performAction(() => arEngine.setInterrupted(true));
+    expect(screen.getByText('AR is paused')).toBeOnTheScreen();
+    await performAction(() => arEngine.setInterrupted(false));
+    expect(screen.getByText('Move slowly around the room')).toBeOnTheScreen();
+    await advanceTime(RELOCALIZATION_DELAY_MS);
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+    expect(getPosesInRoom(arEngine)).toEqual(expectedPoses);
+  });
+
+  it('restarts an empty session instead of waiting for its room', async () => {
+    const { arEngine } = await renderApp();
+    arEngine.setScenario({ canRelocalize: false });
+    await startArSession();
+
+    await performAction(() => arEngine.setInterrupted(true));
+    await performAction(() => arEngine.setInterrupted(false));
+    await advanceTime(MAPPED_DELAY_MS);
+
+    expect(screen.getByText('Ready to save')).toBeOnTheScreen();
+  });
+});
