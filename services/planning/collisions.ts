@@ -1,0 +1,78 @@
+import { findClosestPoint, getLength, type Segment } from '@/utils/planPoints';
+import { getIntervalPenetration, getPenetration, type Interval } from '@/utils/polygons';
+
+import type { Collider, Footprint } from './footprints';
+
+// Items that penetrate each other by no more than this count as touching.
+const HORIZONTAL_TOLERANCE_METERS = 0.02;
+const VERTICAL_TOLERANCE_METERS = 0.05;
+/** Limits both tolerances to this fraction of the smaller item, so that miniatures can overlap. */
+const MAX_TOLERANCE_RATIO = 0.25;
+/** A detected wall can be several centimeters from the real one. */
+const WALL_TOLERANCE_METERS = 0.05;
+
+export function getBoundingRadius({ width, depth }: Footprint): number {
+  return Math.hypot(width, depth) / 2;
+}
+
+/** False for a rug, and for a missing model, whose size is unknown. */
+export function isObstacle({ model, isFlat }: Footprint): boolean {
+  return model !== undefined && !isFlat;
+}
+
+function getHorizontalTolerance(first: Footprint, second: Footprint): number {
+  const shortestSide = Math.min(first.width, first.depth, second.width, second.depth);
+  return Math.min(HORIZONTAL_TOLERANCE_METERS, MAX_TOLERANCE_RATIO * shortestSide);
+}
+
+function getVerticalTolerance(first: Footprint, second: Footprint): number {
+  const getHeight = ([bottomY, topY]: Interval): number => topY - bottomY;
+  const lowestHeight = Math.min(getHeight(first.heightRange), getHeight(second.heightRange));
+  return Math.min(VERTICAL_TOLERANCE_METERS, MAX_TOLERANCE_RATIO * lowestHeight);
+}
+
+/** The pairs of colliders that overlap when seen from above, whatever their heights. */
+export function findStackedColliders(first: Footprint, second: Footprint): [Collider, Collider][] {
+  const tolerance = getHorizontalTolerance(first, second);
+  return first.colliders.flatMap((collider) =>
+    second.colliders
+      .filter((other) => getPenetration(collider.outline, other.outline) > tolerance)
+      .map((other): [Collider, Collider] => [collider, other]),
+  );
+}
+
+export function areAtSameHeight(first: Footprint, second: Footprint): boolean {
+  const penetration = getIntervalPenetration(first.heightRange, second.heightRange);
+  return penetration > getVerticalTolerance(first, second);
+}
+
+export function areOverlapping(first: Footprint, second: Footprint): boolean {
+  const centerDistance = getLength([first.center, second.center]);
+  if (centerDistance > getBoundingRadius(first) + getBoundingRadius(second)) return false;
+  if (!isObstacle(first) || !isObstacle(second)) return false;
+  const tolerance = getVerticalTolerance(first, second);
+  return findStackedColliders(first, second).some(
+    ([collider, other]) =>
+      getIntervalPenetration(collider.heightRange, other.heightRange) > tolerance,
+  );
+}
+
+/** A wall counts from floor to ceiling, since a scan rarely covers its full height. */
+export function isCrossingWall(footprint: Footprint, wall: Segment): boolean {
+  const { model, center, colliders } = footprint;
+  const centerDistance = getLength([center, findClosestPoint(center, wall)]);
+  if (!model || centerDistance > getBoundingRadius(footprint)) return false;
+  return colliders.some(({ outline }) => getPenetration(outline, wall) > WALL_TOLERANCE_METERS);
+}
+
+/** The ids of the items that overlap another item or cross a wall. */
+export function findConflictingItemIds(footprints: Footprint[], walls: Segment[]): Set<string> {
+  const itemIds = new Set<string>();
+  footprints.forEach((footprint, index) => {
+    if (walls.some((wall) => isCrossingWall(footprint, wall))) itemIds.add(footprint.item.id);
+    for (const other of footprints.slice(0, index)) {
+      if (areOverlapping(footprint, other)) itemIds.add(footprint.item.id).add(other.item.id);
+    }
+  });
+  return itemIds;
+}

@@ -1,0 +1,101 @@
+import type { PlanPoint } from '@/types/geometry';
+
+import {
+  addPoints,
+  findClosestPoint,
+  getDotProduct,
+  getLength,
+  getNormal,
+  rotatePoint,
+  type Segment,
+} from './planPoints';
+
+/** The vertices of a convex polygon, in either winding order. A segment counts as one. */
+export type Polygon = PlanPoint[];
+
+export type Interval = [minimum: number, maximum: number];
+
+/** `width` runs along +X and `depth` along +Z before the rotation by `yaw`. */
+export interface OrientedRectangle {
+  center: PlanPoint;
+  width: number;
+  depth: number;
+  yaw: number;
+}
+
+/** Maps fractions of the width and depth, from the back left corner, to a position. */
+export function getRectanglePoint(
+  { center, width, depth, yaw }: OrientedRectangle,
+  [xFraction, zFraction]: PlanPoint,
+): PlanPoint {
+  return addPoints(
+    center,
+    rotatePoint([(xFraction - 0.5) * width, (zFraction - 0.5) * depth], yaw),
+  );
+}
+
+/** Back left, back right, front right, front left. */
+export function getCorners(rectangle: OrientedRectangle): Polygon {
+  const getCorner = (x: number, z: number): PlanPoint => getRectanglePoint(rectangle, [x, z]);
+  return [getCorner(0, 0), getCorner(1, 0), getCorner(1, 1), getCorner(0, 1)];
+}
+
+export function getEdges(polygon: Polygon): Segment[] {
+  return polygon.map((vertex, index) => [vertex, polygon[(index + 1) % polygon.length]]);
+}
+
+export function getArea(polygon: Polygon): number {
+  const crossProducts = getEdges(polygon).map(([[x1, z1], [x2, z2]]) => x1 * z2 - x2 * z1);
+  return Math.abs(crossProducts.reduce((sum, value) => sum + value, 0)) / 2;
+}
+
+export function projectOntoAxis(points: PlanPoint[], axis: PlanPoint): Interval {
+  const positions = points.map((point) => getDotProduct(point, axis));
+  return [Math.min(...positions), Math.max(...positions)];
+}
+
+/** The smallest rectangle at `yaw` around one or more points. */
+export function getBoundingRectangle(points: PlanPoint[], yaw: number): OrientedRectangle {
+  const [minX, maxX] = projectOntoAxis(points, rotatePoint([1, 0], yaw));
+  const [minZ, maxZ] = projectOntoAxis(points, rotatePoint([0, 1], yaw));
+  const center = rotatePoint([(minX + maxX) / 2, (minZ + maxZ) / 2], yaw);
+  return { center, width: maxX - minX, depth: maxZ - minZ, yaw };
+}
+
+/** The shortest move that separates two intervals. Negative if there is a gap between them. */
+export function getIntervalPenetration(first: Interval, second: Interval): number {
+  return Math.min(first[1] - second[0], second[1] - first[0]);
+}
+
+/** The shortest move that separates two polygons, by the separating axis theorem. Negative if apart. */
+export function getPenetration(first: Polygon, second: Polygon): number {
+  const axes = [...getEdges(first), ...getEdges(second)].map(getNormal);
+  const penetrations = axes.map((axis) =>
+    getIntervalPenetration(projectOntoAxis(first, axis), projectOntoAxis(second, axis)),
+  );
+  return Math.min(...penetrations);
+}
+
+export function containsPoint(polygon: Polygon, point: PlanPoint): boolean {
+  return getPenetration(polygon, [point]) >= 0;
+}
+
+/** `segments` must not be empty. */
+export function findShortestSegment(segments: Segment[]): Segment {
+  const lengths = segments.map(getLength);
+  return segments[lengths.indexOf(Math.min(...lengths))];
+}
+
+function connectVerticesToEdges(source: Polygon, target: Polygon): Segment[] {
+  return getEdges(target).flatMap((edge) =>
+    source.map((vertex): Segment => [vertex, findClosestPoint(vertex, edge)]),
+  );
+}
+
+/** The shortest segment between two polygons that do not intersect. */
+export function findGap(first: Polygon, second: Polygon): Segment {
+  return findShortestSegment([
+    ...connectVerticesToEdges(first, second),
+    ...connectVerticesToEdges(second, first),
+  ]);
+}
