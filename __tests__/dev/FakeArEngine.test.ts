@@ -4,7 +4,8 @@ import {
   RELOCALIZATION_DELAY_MS,
 } from '@/dev/ar/SimulatedTracking';
 import { createFakeArMedia } from '@/dev/ar/createFakeArMedia';
-import { ANCHOR_SHIFT, FakeArEngine } from '@/dev/FakeArEngine';
+import { ANCHOR_SHIFT } from '@/dev/ar/SimulatedSession';
+import { FakeArEngine } from '@/dev/FakeArEngine';
 import { FakeFileStore } from '@/dev/FakeFileStore';
 import { FakeModelInspector } from '@/dev/FakeModelInspector';
 import { RELOCALIZATION_TIMEOUT_MS } from '@/config/limits';

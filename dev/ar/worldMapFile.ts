@@ -2,8 +2,6 @@ import { strFromU8, strToU8 } from 'fflate';
 import * as v from 'valibot';
 
 import type { FakeFileStore } from '@/dev/FakeFileStore';
-import { writeFileBytes } from '@/dev/fileBytes';
-import type { FileStore } from '@/types/fileStore';
 import { AppError } from '@/utils/appError';
 
 const PoseSchema = v.pipe(v.array(v.number()), v.length(16));
@@ -15,11 +13,11 @@ const WorldMapSchema = v.object({
 export type WorldMap = v.InferOutput<typeof WorldMapSchema>;
 
 export function writeWorldMap(
-  fileStore: FileStore,
+  fileStore: FakeFileStore,
   outputUri: string,
   worldMap: WorldMap,
 ): Promise<void> {
-  return writeFileBytes(fileStore, outputUri, strToU8(JSON.stringify(worldMap)));
+  return fileStore.writeFile(outputUri, strToU8(JSON.stringify(worldMap)));
 }
 
 export async function readWorldMap(fileStore: FakeFileStore, uri: string): Promise<WorldMap> {

@@ -1,5 +1,3 @@
-import './desktopPreview.css';
-
 import { useRef, useState, type ReactElement } from 'react';
 
 import { SMALL_PHONE_SIZE, STANDARD_PHONE_SIZE } from '@/dev/phoneMetrics';
@@ -17,11 +15,13 @@ export function DesktopPreview(): ReactElement {
   const [isSmallPhone, setIsSmallPhone] = useState(false);
 
   const getPreviewApi = (): PreviewApi | undefined => iframeRef.current?.contentWindow?.preview;
+  // The app changes the URL too, when a permission prompt is answered.
+  const reloadScenario = (): void => setScenario(parseScenario(getUrlParameters()));
   const restartApp = (): void => iframeRef.current?.contentWindow?.location.reload();
 
   function changeOption(name: string, value: string): void {
-    setScenario({ ...scenario, [name]: value });
     setUrlParameter(name, value === SCENARIO_OPTIONS[name].values[0] ? null : value);
+    reloadScenario();
     if (CAPABILITY_OPTION_NAMES.includes(name)) restartApp();
     else getPreviewApi()?.setScenario({ [name]: value });
   }
@@ -39,6 +39,7 @@ export function DesktopPreview(): ReactElement {
 
   return (
     <main className="desktop-preview">
+      <link rel="stylesheet" href="/desktopPreview.css" />
       <div className={isSmallPhone ? 'phone' : 'phone edge-to-edge'}>
         <iframe
           ref={iframeRef}
@@ -47,7 +48,7 @@ export function DesktopPreview(): ReactElement {
           style={isSmallPhone ? SMALL_PHONE_SIZE : STANDARD_PHONE_SIZE}
         />
       </div>
-      <aside aria-label="Scenario">
+      <aside aria-label="Scenario" onPointerEnter={reloadScenario}>
         <h1>Roomtack preview</h1>
         <p>
           The room and the store are simulated. Drag to move an item, <kbd>Shift</kbd>-drag to twist

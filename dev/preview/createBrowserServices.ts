@@ -9,6 +9,7 @@ import { createBrowserStores } from '@/dev/storage/browserStores';
 import type { PlatformServices } from '@/types/platformServices';
 
 import { chooseFiles, downloadFile } from './browserFiles';
+import { BrowserPermissions } from './BrowserPermissions';
 import { readCatalogModel, SCANNED_MODEL_NAME } from './sampleContent';
 
 type BrowserServiceName = 'modelInspector' | 'documentPicker' | 'shareSheet' | 'glSnapshotWriter';
@@ -25,7 +26,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
   );
 
   return {
-    ...createFakeServices(stores),
+    ...createFakeServices({ ...stores, permissions: new BrowserPermissions() }),
     ...createBrowserAr(fileStore),
     objectCapture,
     ObjectCaptureView: createFakeObjectCaptureView(objectCapture),

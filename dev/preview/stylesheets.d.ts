@@ -1,2 +1,0 @@
-// Metro adds an imported stylesheet to the page.
-declare module '*.css';
