@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
@@ -9,7 +9,8 @@ import type { Capture } from '@/types/capture';
 const MAX_ZOOM_SCALE = 4;
 
 function VideoPage({ uri }: { uri: string }): ReactElement {
-  const player = useVideoPlayer(uri, (newPlayer) => newPlayer.play());
+  const player = useVideoPlayer(uri);
+  useEffect(() => player.play(), [player]);
   return (
     <VideoView
       player={player}
