@@ -124,6 +124,15 @@ describe('with the native module', () => {
       code: 'unreadableModel',
     });
   });
+
+  it('rejects setPreviewModel with unreadableModel', async () => {
+    const setPreviewModel = jest.fn().mockRejectedValue(createNativeError('ERR_UNREADABLE_MODEL'));
+    const { engine } = createScriptedArSession({ setPreviewModel });
+
+    const result = engine.setPreviewModel({ modelUri: MODEL_URI, unitScale: 1 });
+
+    await expect(result).rejects.toMatchObject({ code: 'unreadableModel' });
+  });
 });
 
 describe('without the native module', () => {
