@@ -1,4 +1,4 @@
-import type { Asset } from 'expo-asset';
+import type * as ExpoAsset from 'expo-asset';
 import type * as ExpoFileSystem from 'expo-file-system';
 
 import type { DeviceStorageModule } from '@/modules/device-storage/DeviceStorageModule';
@@ -11,7 +11,7 @@ type FileSystem = Pick<typeof ExpoFileSystem, 'Directory' | 'File' | 'FileMode' 
 /** `deviceStorage` is null on Android, where the app's manifest turns backups off. */
 export function createNativeFileStore(
   fileSystem: FileSystem,
-  assets: Pick<typeof Asset, 'fromModule'>,
+  Asset: typeof ExpoAsset.Asset,
   deviceStorage: Pick<DeviceStorageModule, 'excludeFromBackup' | 'getAvailableBytes'> | null,
 ): FileStore {
   const { Directory, File, Paths } = fileSystem;
@@ -77,7 +77,9 @@ export function createNativeFileStore(
     },
 
     async getAssetUri(assetModule) {
-      const { localUri } = await assets.fromModule(assetModule).downloadAsync();
+      // In an Android release build, fromModule marks an image as downloaded and gives its resource
+      // name as localUri. A new Asset has no such mark, so it is copied to a file.
+      const { localUri } = await new Asset(Asset.fromModule(assetModule)).downloadAsync();
       if (localUri === null) throw new Error(`assetModule ${assetModule} has no localUri`);
       return localUri;
     },

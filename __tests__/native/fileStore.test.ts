@@ -8,11 +8,23 @@ import { createNativeFileStore } from '@/native/fileStore';
 import { createAppServices } from '@/services/createAppServices';
 
 const BYTES = Uint8Array.of(1, 2, 3, 4, 5);
-const ASSET_URI = 'file:///bundle/armchair.usdz';
+const ASSET_URI = 'file:///cache/armchair-top.webp';
 
-const assets = {
-  fromModule: () => ({ downloadAsync: async () => ({ localUri: ASSET_URI }) }) as Asset,
-};
+/** Like an image in an Android release build, whose localUri starts as a resource name. */
+class DrawableAsset {
+  localUri: string | null = null;
+
+  static fromModule() {
+    return Object.assign(new DrawableAsset(), { localUri: 'assets_models_armchairtop' });
+  }
+
+  async downloadAsync() {
+    this.localUri ??= ASSET_URI;
+    return this;
+  }
+}
+
+const assets = DrawableAsset as unknown as typeof Asset;
 const deviceStorage = {
   excludeFromBackup: jest.fn(async (_directoryUri: string) => {}),
   getAvailableBytes: async () => 7_000,
@@ -145,7 +157,7 @@ describe('reading and writing', () => {
     expect(await fileStore.readBase64(await stageFile(fileStore, 'bin', BYTES))).toBe('AQIDBAU=');
   });
 
-  it('resolves an asset to its localUri', async () => {
+  it('resolves an asset to a file URI, not to an Android resource name', async () => {
     expect(await fileStore.getAssetUri(1)).toBe(ASSET_URI);
   });
 
