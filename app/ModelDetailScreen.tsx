@@ -9,11 +9,10 @@ import { FileDetailsCard } from '@/components/model-detail/FileDetailsCard';
 import { ModelActionsCard } from '@/components/model-detail/ModelActionsCard';
 import { OpenModelButton } from '@/components/model-detail/OpenModelButton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Panel } from '@/components/ui/Panel';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { Typography } from '@/components/ui/Typography';
-import { GUTTER, RADIUS, SPACING } from '@/config/designTokens';
+import { GUTTER, RADIUS, SHADOW, SPACING } from '@/config/designTokens';
 import { CATEGORY_LABELS, SOURCE_LABELS } from '@/config/library';
 import { useModel } from '@/hooks/useStoredData';
 import type { Model } from '@/types/model';
@@ -27,9 +26,7 @@ function ModelDetails({ model }: { model: Model }): ReactElement {
   const pictureHeight = useWindowDimensions().height * PICTURE_HEIGHT_FRACTION;
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <Panel style={styles.pictureFrame}>
-        <ModelPicture model={model} style={[styles.picture, { height: pictureHeight }]} />
-      </Panel>
+      <ModelPicture model={model} style={[styles.picture, { height: pictureHeight }]} />
       <View style={styles.heading}>
         <Typography role="heading" variant="title">
           {model.name}
@@ -83,8 +80,7 @@ export function ModelDetailScreen({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
-  pictureFrame: { padding: SPACING.xxs },
-  picture: { borderRadius: RADIUS.card - SPACING.xxs },
+  picture: { borderRadius: RADIUS.card, boxShadow: SHADOW.card },
   heading: { gap: 2, padding: SPACING.xxs },
   footer: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
 });

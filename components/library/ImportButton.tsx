@@ -4,6 +4,8 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { useImport } from '@/hooks/library/useImport';
 
 export function ImportButton(): ReactElement {
-  const { startImport } = useImport();
-  return <ActionButton label="Import" icon="add" isCompact onPress={startImport} />;
+  const { isPicking, startImport } = useImport();
+  return (
+    <ActionButton label="Import" icon="add" isCompact isBusy={isPicking} onPress={startImport} />
+  );
 }

@@ -46,8 +46,9 @@ function ImportSheet({ jobs, cancelJobs, clearJobs }: ImportState): ReactElement
 
   function closeResults(): void {
     clearJobs();
-    // A screen above the tabs, such as an AR session, stays open.
-    const isShowingTabs = navigation.getState().routes.length === 1;
+    // A screen above the tabs, such as an AR session, stays open. The container has no state
+    // before the first navigation.
+    const isShowingTabs = (navigation.getState()?.index ?? 0) === 0;
     if (isShowingTabs && importedModelIds.length > 0) {
       navigation.navigate('Tabs', { screen: 'Library', params: { source: 'imported' } });
     }

@@ -22,11 +22,11 @@ export function NoMatchesState({ onShowAll }: { onShowAll(): void }): ReactEleme
 export function NoImportsState(): ReactElement {
   const { modelInspector } = useServices();
   const { hasFreeLimits } = useEntitlement();
-  const { startImport } = useImport();
+  const { isPicking, startImport } = useImport();
   const { title, message } = modelInspector.isSupported
     ? {
         title: 'Import a USDZ from Files',
-        message: 'Place your own models at true size, or view .ply and .splat scenes.',
+        message: 'Place your own models at true size. Splat scenes (.ply, .splat) work too.',
       }
     : {
         title: 'Import a splat scene',
@@ -37,9 +37,9 @@ export function NoImportsState(): ReactElement {
     <EmptyState
       icon="folder-open"
       title={title}
-      message={hasFreeLimits ? `${message} You can keep ${FREE_IMPORT_LIMIT} for free.` : message}
+      message={hasFreeLimits ? `${message} Up to ${FREE_IMPORT_LIMIT} imports are free.` : message}
     >
-      <ActionButton label="Choose files" onPress={startImport} />
+      <ActionButton label="Choose files" isBusy={isPicking} onPress={startImport} />
     </EmptyState>
   );
 }

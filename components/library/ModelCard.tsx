@@ -41,7 +41,12 @@ export function ModelCard({ model, onPress }: ModelCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: SPACING.xxs, borderRadius: RADIUS.card, boxShadow: SHADOW.card },
-  picture: { aspectRatio: 1, borderRadius: RADIUS.card - SPACING.xxs },
-  caption: { gap: 2, paddingLeft: SPACING.xs, paddingVertical: SPACING.xs },
+  card: { flexGrow: 1, borderRadius: RADIUS.card, boxShadow: SHADOW.card },
+  picture: { aspectRatio: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  caption: {
+    gap: 2,
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.xxs,
+    paddingBottom: SPACING.sm,
+  },
 });

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -15,22 +16,22 @@ interface ModelPictureProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** The thumbnail on a backdrop, with the model's tags. */
+/** The thumbnail with the model's tags, on a backdrop that shows both pale and dark materials. */
 export function ModelPicture({ model, style }: ModelPictureProps): ReactElement {
   const palette = usePalette();
   return (
-    <View style={[styles.picture, { backgroundColor: palette.inset }, style]}>
+    <LinearGradient colors={[palette.divider, palette.card]} style={[styles.picture, style]}>
       <ModelThumbnail model={model} style={StyleSheet.absoluteFill} />
       <View style={styles.tags}>
         {getModelTags(model).map((tag) => (
           <Tag key={tag.label} {...tag} />
         ))}
       </View>
-    </View>
+    </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
   picture: { overflow: 'hidden' },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xxs, padding: SPACING.xs },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xxs, padding: SPACING.sm },
 });

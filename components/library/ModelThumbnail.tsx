@@ -29,7 +29,7 @@ export function ModelThumbnail({ model, style }: ModelThumbnailProps): ReactElem
       {source === null ? (
         <Icon name="cube-outline" size={32} color={palette.secondaryText} />
       ) : (
-        <Image source={source} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />
+        <Image source={source} contentFit="contain" style={StyleSheet.absoluteFill} />
       )}
     </View>
   );

@@ -37,8 +37,8 @@ const UNIT_LABELS: Record<LengthUnit, string> = {
 
 const REMARK_BY_PLAUSIBILITY: Record<SizePlausibility, string> = {
   plausible: '',
-  tooSmall: ', which looks too small',
-  tooLarge: ', which looks too large',
+  tooSmall: '\nThat looks too small.',
+  tooLarge: '\nThat looks too large.',
 };
 
 interface SizeCorrectionProps {
@@ -90,11 +90,11 @@ function SizeCorrectionForm({ model, onClose }: SizeCorrectionProps): ReactEleme
     <>
       <ModelSummary
         model={model}
-        detail={`It measures ${formatSize(model.unitScale)}${REMARK_BY_PLAUSIBILITY[getSizePlausibility(model)]}.`}
+        detail={`It measures ${formatSize(model.unitScale)}.${REMARK_BY_PLAUSIBILITY[getSizePlausibility(model)]}`}
       />
-      <View role="radiogroup" aria-label="Unit" style={styles.options}>
+      <View role="radiogroup" aria-label="Size" style={styles.options}>
         <Typography variant="label" tone="secondaryText">
-          Which unit was it made in?
+          Which size is right?
         </Typography>
         {options.map(({ label, unitScale }) => (
           <SizeOption

@@ -5,6 +5,8 @@ import { useStores } from '@/hooks/useStores';
 import type { ExternalFile } from '@/types/externalFiles';
 
 interface ImportControls {
+  /** True until the picker has delivered its files, which takes seconds for a large one. */
+  isPicking: boolean;
   /** Opens the file picker. At the free limit, the Paywall comes first. */
   startImport(): void;
   importFiles(files: ExternalFile[]): void;
@@ -15,7 +17,7 @@ export function useImport(): ImportControls {
   const { documentPicker, models } = useServices();
   const { importStore } = useStores();
   const { requestPro } = usePaywall();
-  const { runAction } = useAsyncAction();
+  const { isRunning, runAction } = useAsyncAction();
 
   function importFiles(files: ExternalFile[]): void {
     void importStore.getState().importFiles(files, () => requestPro('importLimit'));
@@ -26,5 +28,5 @@ export function useImport(): ImportControls {
     if (canImport) importFiles(await documentPicker.pickFiles());
   }
 
-  return { startImport: () => void runAction(pickFiles), importFiles };
+  return { isPicking: isRunning, startImport: () => void runAction(pickFiles), importFiles };
 }

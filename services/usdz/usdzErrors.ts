@@ -2,7 +2,7 @@ import { AppError } from '@/utils/appError';
 
 export const USER_DETAIL_BY_USDZ_DEFECT = {
   empty: 'The file is empty. Download or export it again.',
-  notUsdz: "It isn't a USDZ file, although its name ends in .usdz.",
+  notUsdz: "Its name ends in .usdz, but it isn't a USDZ file.",
   incomplete: 'The file is incomplete. Its download may have stopped early.',
   compressed: "It was zipped with compression, which USDZ doesn't allow. Export it again as USDZ.",
   corrupt: 'The file is damaged. Download or export it again.',

@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import { FLOOR_POINTS, openTray, startArSession, tapScene } from '@/__tests__/support/arActions';
+import { createUsdzFile } from '@/__tests__/support/importFixtures';
+import { importFiles, pressModelCard, queryModelCard } from '@/__tests__/support/libraryActions';
+import { seedImport, stageSplat } from '@/__tests__/support/records';
+import { renderApp } from '@/__tests__/support/renderApp';
+import { startServices, type TestServices } from '@/__tests__/support/storage';
+import { pressButton, pressControl } from '@/__tests__/support/userActions';
+
+let services: TestServices;
+
+beforeEach(async () => {
+  services = await startServices();
+  await seedImport(services, 'Bowl');
+  await services.models.addModel('Garden', 'imported', await stageSplat(services.fileStore));
+  await renderApp(services);
+  await startArSession();
+  await openTray();
+});
+
+describe('ModelTray', () => {
+  it('omits splat scenes', async () => {
+    await pressControl('radio', 'Imported');
+
+    expect(queryModelCard('Bowl')).toBeOnTheScreen();
+    expect(queryModelCard('Garden')).toBeNull();
+  });
+
+  it('counts splat scenes among the free imports', async () => {
+    await pressControl('radio', 'Imported');
+
+    expect(screen.getByText('2 of 5 free imports used')).toBeOnTheScreen();
+  });
+
+  it('omits object capture', async () => {
+    await pressControl('radio', 'Captured');
+
+    expect(screen.queryByRole('button', { name: 'Scan an object' })).toBeNull();
+  });
+
+  it('imports and places a model without leaving the session', async () => {
+    await importFiles(services, [createUsdzFile('Vase.usdz')]);
+    await pressButton('Done');
+
+    await pressModelCard('Vase');
+    await tapScene(FLOOR_POINTS[0]);
+
+    expect(services.arEngine.getItems()).toHaveLength(1);
+  });
+});
