@@ -29,6 +29,8 @@ export class FakeObjectCapture implements ObjectCapture {
   outcome: FakeCaptureOutcome = 'success';
   isObjectInView = true;
   maxImageCount = 200;
+  /** While true, no timed step runs. */
+  isPaused = false;
   /** Null while idle. */
   status: ScanStatus | null = null;
 
@@ -170,6 +172,9 @@ export class FakeObjectCapture implements ObjectCapture {
 
   private scheduleStep(runStep: () => void): void {
     clearTimeout(this.stepTimer);
-    this.stepTimer = setTimeout(runStep, CAPTURE_STEP_MS);
+    this.stepTimer = setTimeout(() => {
+      if (this.isPaused) this.scheduleStep(runStep);
+      else runStep();
+    }, CAPTURE_STEP_MS);
   }
 }

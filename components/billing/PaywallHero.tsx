@@ -16,8 +16,8 @@ const MESSAGE_BY_REASON: Record<PaywallReason, string> = {
   spaceLimit: `You've used your ${FREE_SPACE_LIMIT} free Spaces. Get Pro to keep this one too.`,
   importLimit: `You've used your ${FREE_IMPORT_LIMIT} free imports. Get Pro to add more models.`,
   animation: 'This model can move. Get Pro to play its animations.',
-  objectCapture: 'Get Pro to turn your own things into 3D models.',
-  upgrade: 'Plan every room, with all the models you like.',
+  objectCapture: 'Scanning is part of Pro. Get it to turn your own things into 3D models.',
+  upgrade: 'Every room. Every model. No limits.',
 };
 
 /** A shorter screen has no pictures, so that the benefits are visible without scrolling. */
@@ -37,7 +37,12 @@ function ModelTile({
   return (
     <View style={{ width: size, height: size, transform: [{ rotate: angle }] }}>
       <View style={[styles.tileFill, { backgroundColor: palette.onFill }]} />
-      <Image source={entry?.thumbnailAsset} alt="" contentFit="contain" style={styles.tileImage} />
+      <Image
+        source={entry?.thumbnailAsset}
+        accessibilityLabel=""
+        contentFit="contain"
+        style={styles.tileImage}
+      />
     </View>
   );
 }
@@ -64,6 +69,7 @@ export function PaywallHero({ reason }: { reason: PaywallReason }): ReactElement
         variant={hasPictures ? 'display' : 'title'}
         tone="onFill"
         isCentered
+        style={styles.title}
       >
         Roomtack Pro
       </Typography>
@@ -92,5 +98,7 @@ const styles = StyleSheet.create({
   },
   tileFill: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.card, opacity: 0.92 },
   tileImage: { flex: 1, margin: SPACING.xxs },
+  // Large text wraps before it reaches the Close button.
+  title: { marginHorizontal: SPACING.xl },
   message: { maxWidth: 300 },
 });

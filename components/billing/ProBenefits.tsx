@@ -29,21 +29,21 @@ const BENEFITS: Benefit[] = [
     icon: 'download',
     hue: 'purple',
     title: 'Unlimited imports',
-    subtitle: 'Bring all your models and scenes.',
+    subtitle: 'Add every model you like.',
   },
   {
     id: 'objectCapture',
     icon: 'scan',
-    hue: 'orange',
+    hue: 'pink',
     title: 'Object capture',
-    subtitle: 'Scan real things, then place them.',
+    subtitle: 'Scan and place real things.',
   },
   {
     id: 'animation',
     icon: 'play',
-    hue: 'pink',
+    hue: 'orange',
     title: 'Animation playback',
-    subtitle: 'Watch figures move in your room.',
+    subtitle: 'See your figures move.',
   },
 ];
 

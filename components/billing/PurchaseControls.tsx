@@ -26,7 +26,7 @@ function getBannerProps(
       return {
         icon: 'time',
         title: 'Waiting for approval',
-        message: 'Pro unlocks as soon as the purchase is approved.',
+        message: 'Pro unlocks as soon as it is approved.',
       };
     case 'unavailable':
       return {

@@ -15,7 +15,7 @@ import {
 
 const DISCARD_DIALOG: DialogContent = {
   title: 'Discard this scan?',
-  message: 'Its photos are deleted, and no model is added.',
+  message: 'Its photos will be deleted, and nothing will be added to your Library.',
   actions: [
     { id: 'discard', label: 'Discard', variant: 'destructive' },
     { id: 'continue', label: 'Keep going', variant: 'plain' },

@@ -2,7 +2,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDialog } from '@/hooks/useDialog';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
-import { countCompletedPasses, type ScanProgress } from '@/services/object-capture/scanProgress';
+import { hasPassEnded, type ScanProgress } from '@/services/object-capture/scanProgress';
 import type { DialogContent } from '@/stores/dialogStore';
 
 const EARLY_FINISH_DIALOG: DialogContent = {
@@ -35,8 +35,8 @@ export function useScanCommands(progress: ScanProgress): ScanCommands {
   }
 
   async function confirmAndFinishScan(): Promise<void> {
-    const isConfirmed =
-      countCompletedPasses(progress) > 0 || (await showDialog(EARLY_FINISH_DIALOG)) === 'finish';
+    const hasFirstPassEnded = progress.passNumber > 1 || hasPassEnded(progress);
+    const isConfirmed = hasFirstPassEnded || (await showDialog(EARLY_FINISH_DIALOG)) === 'finish';
     if (isConfirmed) await objectCapture.finishScan();
   }
 

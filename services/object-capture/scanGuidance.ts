@@ -38,7 +38,7 @@ const FEEDBACK_MESSAGES: [ScanFeedback, string][] = [
 
 function getPassGuidance(progress: ScanProgress): UserMessage {
   if (hasReachedImageLimit(progress)) {
-    return { title: 'That is all the photos it can use', detail: 'Finish to build your model.' };
+    return { title: 'Photo limit reached', detail: 'Finish to build your model.' };
   }
   const { active, complete } = PASS_GUIDANCE[progress.passNumber - 1];
   return progress.isPassComplete ? complete : active;
@@ -51,7 +51,7 @@ export function getScanGuidance(progress: ScanProgress): UserMessage {
     case 'ready':
       return { title: 'Aim at your object', detail: 'Put the dot on it, then continue.' };
     case 'detecting':
-      return { title: 'Check the box', detail: 'Drag its sides until the whole object is inside.' };
+      return { title: 'Check the box', detail: 'Drag its sides until the object fits.' };
     case 'capturing':
       return getPassGuidance(progress);
     case 'finishing':
