@@ -15,6 +15,11 @@ export function getBoundingRadius({ width, depth }: Footprint): number {
   return Math.hypot(width, depth) / 2;
 }
 
+export function areBoundingCirclesIntersecting(first: Footprint, second: Footprint): boolean {
+  const centerDistance = getLength([first.center, second.center]);
+  return centerDistance <= getBoundingRadius(first) + getBoundingRadius(second);
+}
+
 /** False for a rug, and for a missing model, whose size is unknown. */
 export function isObstacle({ model, isFlat }: Footprint): boolean {
   return model !== undefined && !isFlat;
@@ -47,8 +52,7 @@ export function areAtSameHeight(first: Footprint, second: Footprint): boolean {
 }
 
 export function areOverlapping(first: Footprint, second: Footprint): boolean {
-  const centerDistance = getLength([first.center, second.center]);
-  if (centerDistance > getBoundingRadius(first) + getBoundingRadius(second)) return false;
+  if (!areBoundingCirclesIntersecting(first, second)) return false;
   if (!isObstacle(first) || !isObstacle(second)) return false;
   const tolerance = getVerticalTolerance(first, second);
   return findStackedColliders(first, second).some(
@@ -65,14 +69,17 @@ export function isCrossingWall(footprint: Footprint, wall: Segment): boolean {
   return colliders.some(({ outline }) => getPenetration(outline, wall) > WALL_TOLERANCE_METERS);
 }
 
-/** The ids of the items that overlap another item or cross a wall. */
-export function findConflictingItemIds(footprints: Footprint[], walls: Segment[]): Set<string> {
-  const itemIds = new Set<string>();
+/** The items that overlap another item or cross a wall, in their original order. */
+export function findConflictingFootprints(footprints: Footprint[], walls: Segment[]): Footprint[] {
+  const overlapping = new Set<Footprint>();
   footprints.forEach((footprint, index) => {
-    if (walls.some((wall) => isCrossingWall(footprint, wall))) itemIds.add(footprint.item.id);
     for (const other of footprints.slice(0, index)) {
-      if (areOverlapping(footprint, other)) itemIds.add(footprint.item.id).add(other.item.id);
+      if (overlapping.has(footprint) && overlapping.has(other)) continue;
+      if (areOverlapping(footprint, other)) overlapping.add(footprint).add(other);
     }
   });
-  return itemIds;
+  return footprints.filter(
+    (footprint) =>
+      overlapping.has(footprint) || walls.some((wall) => isCrossingWall(footprint, wall)),
+  );
 }

@@ -7,7 +7,9 @@ import {
 } from '@/data/collisionShapes';
 import type { Vector3 } from '@/types/geometry';
 import type { Model } from '@/types/model';
+import type { UnitSystem } from '@/types/settings';
 import type { PlacedItem } from '@/types/space';
+import { formatPercentage } from '@/utils/formatting';
 import { getModelSize } from '@/utils/modelSize';
 import { projectToPlan } from '@/utils/planPoints';
 import {
@@ -18,6 +20,7 @@ import {
   type Polygon,
 } from '@/utils/polygons';
 import { getPosition, getYaw } from '@/utils/pose';
+import { formatDimensions } from '@/utils/units';
 
 const ELLIPSE_VERTEX_COUNT = 16;
 /** A model is flat if its height is at most this fraction of its shorter side. */
@@ -118,4 +121,11 @@ export function sortByDrawingOrder(footprints: Footprint[]): Footprint[] {
     (first, second) =>
       Number(second.isFlat) - Number(first.isFlat) || getTopY(first) - getTopY(second),
   );
+}
+
+/** Formats as "74 × 80 × 86 cm", followed by the scale unless the item is at true size. */
+export function formatItemSize({ item, model }: Footprint, units: UnitSystem): string {
+  if (!model) return 'Size unknown';
+  const dimensions = formatDimensions(getModelSize(model, item.scale), units);
+  return item.scale === 1 ? dimensions : `${dimensions} (${formatPercentage(item.scale)})`;
 }

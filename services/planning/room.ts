@@ -56,3 +56,10 @@ export function createRoom(surfaces: Surface[], items: PlacedItem[]): Room {
     walls: extractWalls(surfaces, floorY),
   };
 }
+
+/** The note that accompanies the drawing. */
+export function describeScan({ floorPlanes, raisedPlanes, walls }: Room): string {
+  return floorPlanes.length + raisedPlanes.length + walls.length > 0
+    ? 'Outlines show only what was scanned.'
+    : 'No walls or floor were scanned. Update this Space in AR to add them.';
+}

@@ -26,7 +26,7 @@ const MAX_MERGE_OFFSET_METERS = 0.12;
 const MAX_MERGE_GAP_METERS = 0.3;
 
 // Planes rarely end exactly in a corner. Walls that nearly meet are extended or cut to meet.
-const MIN_CORNER_ANGLE_RADIANS = Math.PI / 6;
+export const MIN_CORNER_ANGLE_RADIANS = Math.PI / 6;
 const MAX_CORNER_GAP_METERS = 0.3;
 
 function findFarthestPoint(points: PlanPoint[], origin: PlanPoint): PlanPoint {

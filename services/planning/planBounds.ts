@@ -1,0 +1,64 @@
+import type { PlanPoint } from '@/types/geometry';
+import { findMinimum } from '@/utils/arrays';
+import { getLength, getSegmentYaw, type Segment } from '@/utils/planPoints';
+import {
+  getBoundingRectangle,
+  getCorners,
+  getEdges,
+  type OrientedRectangle,
+} from '@/utils/polygons';
+
+import type { Footprint } from './footprints';
+import type { Room } from './room';
+
+const QUARTER_TURN_RADIANS = Math.PI / 2;
+/** Segments within this angle of parallel or perpendicular share their axes. */
+const AXIS_TOLERANCE_RADIANS = Math.PI / 36;
+
+/** Subtracts whole quarter turns. The result is from -π/4 to π/4. */
+function reduceToQuarterTurn(yaw: number): number {
+  return yaw - Math.round(yaw / QUARTER_TURN_RADIANS) * QUARTER_TURN_RADIANS;
+}
+
+/** The axes that the greatest length of segments shares. A mean would let one slanted wall skew them. */
+function findDominantYaw(segments: Segment[]): number | undefined {
+  const lines = segments
+    .map((segment) => ({ yaw: getSegmentYaw(segment), length: getLength(segment) }))
+    .sort((first, second) => second.length - first.length);
+  const getSharedLength = (yaw: number): number =>
+    lines
+      .filter((line) => Math.abs(reduceToQuarterTurn(line.yaw - yaw)) <= AXIS_TOLERANCE_RADIANS)
+      .reduce((sum, { length }) => sum + length, 0);
+  const dominantLine = findMinimum(lines, ({ yaw }) => -getSharedLength(yaw));
+  return dominantLine && reduceToQuarterTurn(dominantLine.yaw);
+}
+
+/** The yaw of the plan's horizontal axis: from the walls, or else the floor, or else the items. */
+export function findPlanYaw(room: Room, footprints: Footprint[]): number {
+  return (
+    findDominantYaw(room.walls) ??
+    findDominantYaw(room.floorPlanes.flatMap(({ outline }) => getEdges(outline))) ??
+    findDominantYaw(footprints.map((footprint) => getEdges(getCorners(footprint))[0])) ??
+    0
+  );
+}
+
+function getScannedPoints({ walls, floorPlanes, raisedPlanes }: Room): PlanPoint[] {
+  return [...walls, ...[...floorPlanes, ...raisedPlanes].map(({ outline }) => outline)].flat();
+}
+
+/** Returns null if nothing was scanned. */
+export function getScanBounds(room: Room, planYaw: number): OrientedRectangle | null {
+  const points = getScannedPoints(room);
+  return points.length === 0 ? null : getBoundingRectangle(points, planYaw);
+}
+
+/** Bounds the scan and the items. Returns null if there are neither. */
+export function getPlanBounds(
+  room: Room,
+  footprints: Footprint[],
+  planYaw: number,
+): OrientedRectangle | null {
+  const points = [...getScannedPoints(room), ...footprints.flatMap(getCorners)];
+  return points.length === 0 ? null : getBoundingRectangle(points, planYaw);
+}
