@@ -20,7 +20,7 @@ export function AlignmentPanel(): ReactElement {
       <PanelHeader
         picture={<IconTile icon="move" size={TILE_SIZE} />}
         title={TITLE}
-        subtitle="Tap the floor to bring it there, then drag and twist it into position."
+        subtitle="Tap the floor to bring it there, then drag and twist it."
       />
       <MoveButtons
         rotationStep={ALIGNMENT_ROTATION_STEP_RADIANS}

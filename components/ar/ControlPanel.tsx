@@ -19,6 +19,7 @@ export function ControlPanel({ children }: PropsWithChildren): ReactElement {
 interface PanelHeaderProps {
   picture: ReactNode;
   title: string;
+  titleVariant?: 'headline' | 'title';
   subtitle: string;
   /** Follows the subtitle. */
   tag?: ReactNode;
@@ -29,6 +30,7 @@ interface PanelHeaderProps {
 export function PanelHeader({
   picture,
   title,
+  titleVariant = 'headline',
   subtitle,
   tag,
   children,
@@ -37,7 +39,7 @@ export function PanelHeader({
     <View style={styles.header}>
       {picture}
       <View style={styles.headerText}>
-        <Typography role="heading" variant="headline" numberOfLines={2}>
+        <Typography role="heading" variant={titleVariant} numberOfLines={2}>
           {title}
         </Typography>
         <View style={styles.subtitleRow}>
@@ -58,7 +60,7 @@ export function ToolRow({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { flexShrink: 1, padding: 0, borderRadius: RADIUS.sheet, overflow: 'hidden' },
-  content: { gap: SPACING.xs, padding: SPACING.sm },
+  content: { gap: SPACING.sm, padding: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   headerText: { flex: 1, marginLeft: SPACING.xxs },
   subtitleRow: {

@@ -2,26 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CaptureControl } from '@/components/captures/CaptureControl';
-import { IconButton } from '@/components/ui/IconButton';
-import { MIN_TOUCH_TARGET, SPACING } from '@/config/designTokens';
+import { ToolButton } from '@/components/ui/ToolButton';
+import { CAMERA_PALETTE, SPACING } from '@/config/designTokens';
 import { useArSession, useLayoutState, useSessionState } from '@/hooks/ar/useArSession';
 
-function HistoryButtons(): ReactElement | null {
-  const { undoEdit, redoEdit } = useArSession().layoutStore.getState();
-  const canUndo = useLayoutState((layout) => layout.undoStack.length > 0);
-  const canRedo = useLayoutState((layout) => layout.redoStack.length > 0);
-  if (!canUndo && !canRedo) return null;
-  return (
-    <>
-      <IconButton icon="arrow-undo-outline" label="Undo" disabled={!canUndo} onPress={undoEdit} />
-      <IconButton icon="arrow-redo-outline" label="Redo" disabled={!canRedo} onPress={redoEdit} />
-    </>
-  );
-}
+import { HistoryButtons } from './HistoryButtons';
 
-/** The round controls above the bottom panel. */
+const SIDE_WIDTH = 64;
+
+/** The controls above the bottom panel. */
 export function EdgeControls(): ReactElement {
-  const { tools, saving, sessionStore } = useArSession();
+  const { tools, saving, sessionStore, layoutStore } = useArSession();
   const spaceId = useSessionState((state) => state.spaceId);
   const toolName = useSessionState((state) => state.tool.name);
   const isRecording = useSessionState((state) => state.isRecording);
@@ -34,7 +25,9 @@ export function EdgeControls(): ReactElement {
   return (
     <View style={styles.row}>
       <View style={sideStyle}>
-        {(toolName === 'select' || toolName === 'itemList') && <HistoryButtons />}
+        {(toolName === 'select' || toolName === 'itemList') && (
+          <HistoryButtons layoutStore={layoutStore} />
+        )}
       </View>
       {hasShutter && (
         <CaptureControl
@@ -45,10 +38,15 @@ export function EdgeControls(): ReactElement {
       )}
       <View style={sideStyle}>
         {toolName === 'select' && hasItems && (
-          <IconButton icon="list" label="Items" onPress={tools.openItemList} />
+          <ToolButton icon="list" label="Items" onPress={tools.openItemList} style={styles.tool} />
         )}
         {isIdle && !isRecording && (
-          <IconButton icon="resize" label="Measure" onPress={tools.startMeasuring} />
+          <ToolButton
+            icon="resize"
+            label="Measure"
+            onPress={tools.startMeasuring}
+            style={styles.tool}
+          />
         )}
       </View>
     </View>
@@ -62,7 +60,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  side: { minWidth: MIN_TOUCH_TARGET, gap: SPACING.xs, pointerEvents: 'box-none' },
+  side: { minWidth: SIDE_WIDTH, gap: SPACING.xs, pointerEvents: 'box-none' },
   stackedSide: { flexDirection: 'column-reverse' },
   inlineSide: { flexDirection: 'row' },
+  tool: { flex: 0, flexBasis: 'auto', minWidth: SIDE_WIDTH, backgroundColor: CAMERA_PALETTE.card },
 });

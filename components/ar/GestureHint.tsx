@@ -18,7 +18,7 @@ export function GestureHint(): ReactElement | null {
     <Banner
       icon="hand-left"
       title="Drag to move"
-      message="Twist two fingers to rotate. Pinch to resize."
+      message="Twist to rotate. Pinch to resize."
       onDismiss={() => setIsVisible(false)}
     />
   );

@@ -6,7 +6,6 @@ import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/config/designTokens';
 import { useArSession, useLayoutState, useSessionState } from '@/hooks/ar/useArSession';
 import { getSelectedItem } from '@/stores/layoutStore';
-import type { PlacedItem } from '@/types/space';
 import { formatCount } from '@/utils/formatting';
 
 import { ControlPanel } from './ControlPanel';
@@ -15,10 +14,6 @@ import { ItemStepControls } from './ItemStepControls';
 
 /** Of the screen's height. The rest keeps the edited item in view. */
 const LIST_HEIGHT_FRACTION = 0.18;
-
-function getCopyNumber(item: PlacedItem, items: PlacedItem[]): number {
-  return items.filter(({ modelId }) => modelId === item.modelId).indexOf(item) + 1;
-}
 
 /** Reaches every item and every edit without a gesture. */
 export function ItemListPanel(): ReactElement {
@@ -43,7 +38,7 @@ export function ItemListPanel(): ReactElement {
       </View>
       <ScrollView nestedScrollEnabled alwaysBounceVertical={false} style={{ maxHeight }}>
         {sortedItems.map((item) => (
-          <ItemListRow key={item.id} item={item} copyNumber={getCopyNumber(item, items)} />
+          <ItemListRow key={item.id} item={item} items={items} />
         ))}
       </ScrollView>
       {selectedItem && <ItemStepControls item={selectedItem} />}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -7,6 +7,7 @@ import { Typography } from '@/components/ui/Typography';
 import { CAMERA_PALETTE, RADIUS, SPACING } from '@/config/designTokens';
 import { useArSession, useLayoutState } from '@/hooks/ar/useArSession';
 import { useModel, useSettings } from '@/hooks/useStoredData';
+import { getItemName } from '@/services/layout/itemNames';
 import type { PlacedItem } from '@/types/space';
 import { getModelSize } from '@/utils/modelSize';
 import { formatDimensions } from '@/utils/units';
@@ -15,20 +16,17 @@ import { ModelTile } from './ModelTile';
 
 interface ItemListRowProps {
   item: PlacedItem;
-  /** From 1, among the items of the same model. */
-  copyNumber: number;
+  /** The whole layout, in placement order. */
+  items: PlacedItem[];
 }
 
-export const ItemListRow = memo(function ItemListRow({
-  item,
-  copyNumber,
-}: ItemListRowProps): ReactElement | null {
+export function ItemListRow({ item, items }: ItemListRowProps): ReactElement | null {
   const { selectItem, updateItem } = useArSession().layoutStore.getState();
   const isSelected = useLayoutState((layout) => layout.selectedItemId === item.id);
   const { units } = useSettings();
   const model = useModel(item.modelId);
   if (!model) return null;
-  const name = copyNumber === 1 ? model.name : `${model.name} ${copyNumber}`;
+  const name = getItemName(item, items, model.name);
   const sizeLabel = formatDimensions(getModelSize(model, item.scale), units);
 
   return (
@@ -60,7 +58,7 @@ export const ItemListRow = memo(function ItemListRow({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Divider } from '@/components/ui/Divider';
 import type { IconName } from '@/components/ui/Icon';
 import { ToolButton } from '@/components/ui/ToolButton';
 import { HEIGHT_STEP_METERS, ROTATION_STEP_RADIANS, SCALE_STEP } from '@/config/editing';
@@ -14,6 +13,7 @@ import { formatPercentage } from '@/utils/formatting';
 import { formatLength } from '@/utils/units';
 
 import { ToolRow } from './ControlPanel';
+import { ItemFitNotice } from './ItemFitNotice';
 import { MoveButtons } from './MoveButtons';
 
 interface StepButton {
@@ -38,7 +38,7 @@ export function ItemStepControls({ item }: { item: PlacedItem }): ReactElement {
 
   return (
     <View>
-      <Divider />
+      <ItemFitNotice item={item} />
       <MoveButtons
         rotationStep={ROTATION_STEP_RADIANS}
         disabled={item.isLocked}

@@ -3,7 +3,6 @@ import { type ReactElement, useEffect } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
-import { Typography } from '@/components/ui/Typography';
 import { useArSession } from '@/hooks/ar/useArSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSettings } from '@/hooks/useStoredData';
@@ -39,16 +38,12 @@ export function MeasurePanel({ line, isComplete }: MeasurePanelProps): ReactElem
     <ControlPanel>
       <PanelHeader
         picture={<IconTile icon="resize" size={TILE_SIZE} />}
-        title="Measure"
-        subtitle={isComplete ? 'Between your two points' : `Aim at the ${pointName}, or tap it`}
+        title={distanceLabel ?? 'Measure'}
+        titleVariant={line ? 'title' : 'headline'}
+        subtitle={isComplete ? 'Point to point' : `Aim at the ${pointName}`}
       >
         <IconButton icon="checkmark" label="Done" fill="inset" onPress={tools.closeTool} />
       </PanelHeader>
-      {distanceLabel !== null && (
-        <Typography variant="display" isCentered style={{ fontVariant: ['tabular-nums'] }}>
-          {distanceLabel}
-        </Typography>
-      )}
       {isComplete ? (
         <ActionButton label="Measure again" variant="secondary" onPress={tools.startMeasuring} />
       ) : (

@@ -6,16 +6,18 @@ import type { NudgeDirection } from '@/services/ar/nudgeOffset';
 
 import { ToolRow } from './ControlPanel';
 
-const NUDGE_BUTTONS: { direction: NudgeDirection; label: string; icon: IconName }[] = [
-  { direction: 'left', label: 'Left', icon: 'arrow-back' },
-  { direction: 'right', label: 'Right', icon: 'arrow-forward' },
-  { direction: 'away', label: 'Away', icon: 'arrow-up' },
-  { direction: 'closer', label: 'Closer', icon: 'arrow-down' },
+const NUDGE_BUTTONS: { direction: NudgeDirection; icon: IconName }[] = [
+  { direction: 'left', icon: 'arrow-back' },
+  { direction: 'right', icon: 'arrow-forward' },
+  { direction: 'away', icon: 'arrow-up' },
+  { direction: 'closer', icon: 'arrow-down' },
 ];
+const DEFAULT_LABELS = { left: 'Left', right: 'Right', away: 'Away', closer: 'Closer' };
 
 interface MoveButtonsProps {
   /** Radians. */
   rotationStep: number;
+  directionLabels?: Partial<Record<NudgeDirection, string>>;
   disabled?: boolean;
   onNudge(direction: NudgeDirection): void;
   /** `angle` is in radians, counterclockwise seen from above. */
@@ -25,18 +27,20 @@ interface MoveButtonsProps {
 /** The button equivalents of a drag and a twist. */
 export function MoveButtons({
   rotationStep,
+  directionLabels,
   disabled,
   onNudge,
   onRotate,
 }: MoveButtonsProps): ReactElement {
+  const labels = { ...DEFAULT_LABELS, ...directionLabels };
   return (
     <ToolRow>
-      {NUDGE_BUTTONS.map(({ direction, label, icon }) => (
+      {NUDGE_BUTTONS.map(({ direction, icon }) => (
         <ToolButton
           key={direction}
           icon={icon}
-          label={label}
-          aria-label={`Move ${direction}`}
+          label={labels[direction]}
+          aria-label={`Move ${labels[direction].toLowerCase()}`}
           disabled={disabled}
           onPress={() => onNudge(direction)}
         />

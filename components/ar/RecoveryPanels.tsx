@@ -71,7 +71,7 @@ export function TimeoutPanel(): ReactElement {
     <NoticePanel
       icon="search"
       title="Couldn't find this room"
-      detail="The light or the furniture may have changed. Your layout is safe."
+      detail="It may look different now. Your layout is safe."
     >
       <ActionButton label="Retry" onPress={retryRelocalization} />
       <RestartOptions isPrimary={false} />

@@ -27,7 +27,7 @@ function RelocalizationProgress(): ReactElement {
       <View style={styles.progressText}>
         <Typography variant="label">{isLimited ? 'Limited tracking' : 'Searching'}</Typography>
         <Typography variant="footnote" tone="secondaryText">
-          {advice ?? 'Your items return once it matches'}
+          {advice ?? 'Looking for a view that matches'}
         </Typography>
       </View>
     </View>

@@ -32,7 +32,7 @@ function ScanWarning(): ReactElement | null {
     <Banner
       icon="scan"
       hue="warning"
-      title="Not enough of the room is scanned"
+      title="Scan more of the room"
       message="Point the camera at the walls and furniture around you."
       style={{ backgroundColor: palette.inset }}
     />
@@ -73,7 +73,7 @@ function SaveForm({ onSaved }: SaveFormProps): ReactElement {
       <ScanWarning />
       <TextField
         label="Name"
-        hint={`Saves ${formatCount(itemCount, 'item')} and a scan of this room on this device.`}
+        hint={`Saves ${formatCount(itemCount, 'item')} and a scan of this room.`}
         value={name}
         errorMessage={errorMessage}
         autoFocus={!space}

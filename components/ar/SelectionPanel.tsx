@@ -11,6 +11,7 @@ import type { PlacedItem } from '@/types/space';
 
 import { ControlPanel, ToolRow } from './ControlPanel';
 import { HeightSlider } from './HeightSlider';
+import { ItemFitNotice } from './ItemFitNotice';
 import { ItemHeader } from './ItemHeader';
 import { ScenePresets } from './ScenePresets';
 
@@ -99,6 +100,7 @@ export function SelectionPanel({ item }: { item: PlacedItem }): ReactElement | n
         <IconButton icon="checkmark" label="Done" fill="inset" onPress={tools.closeTool} />
       </ItemHeader>
       <View>
+        <ItemFitNotice item={item} />
         <HeightSlider item={item} />
         <Divider />
         <ItemToolbar item={item} hasClips={model.clips.length > 0} onOpenPage={setPage} />

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { GUTTER, SPACING } from '@/config/designTokens';
 import { useLayoutState, useSessionState } from '@/hooks/ar/useArSession';
+import { useStores } from '@/hooks/useStores';
 import { ADVICE_BY_PROBLEM } from '@/services/ar/trackingAdvice';
 
 import { AlignmentPanel } from './AlignmentPanel';
@@ -29,12 +31,14 @@ function TopNotices(): ReactElement | null {
   const phase = useSessionState((state) => state.phase);
   const isSelectTool = useSessionState((state) => state.tool.name === 'select');
   const hasSelection = useLayoutState((layout) => layout.selectedItemId !== null);
+  // A toast appears in the same position.
+  const hasToast = useStore(useStores().toastStore, (state) => state.toast !== null);
   if (phase !== 'editing' && phase !== 'aligning') return null;
   return (
-    <>
+    <View style={[styles.column, hasToast && styles.invisible]}>
       <TrackingNotice />
       {hasSelection && isSelectTool && <GestureHint />}
-    </>
+    </View>
   );
 }
 
@@ -63,9 +67,7 @@ export function SessionOverlay({ onClose }: { onClose(): void }): ReactElement {
       <SessionCoaching />
       <View style={[styles.overlay, insetStyle]}>
         <SessionTopBar onClose={onClose} />
-        <View style={styles.column}>
-          <TopNotices />
-        </View>
+        <TopNotices />
         <View style={[styles.column, styles.bottomColumn]}>
           <PhasePanel />
           <EditingControls />
@@ -89,5 +91,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
+  invisible: { opacity: 0 },
   bottomColumn: { flex: 1, justifyContent: 'flex-end' },
 });

@@ -7,6 +7,7 @@ import {
   pickModel,
   placeModel,
   tapScene,
+  updateSpace,
 } from '../support/arActions';
 import { captureScreen } from '../support/captureScreen';
 import { openApp, setScenario } from '../support/preview';
@@ -27,6 +28,30 @@ test('camera gate and coaching', async ({ page }) => {
   await captureScreen(page, 'ar-save-unmapped');
 });
 
+test('unsupported device', async ({ page }) => {
+  await openApp(page, { ar: 'unsupported' });
+  await page.getByRole('tab', { name: 'AR', exact: true }).click();
+  await captureScreen(page, 'ar-unsupported');
+});
+
+test('long names and a missing model file', async ({ page }) => {
+  const spaceName = 'Grandma and Grandpa’s downstairs parlour';
+  await openApp(page, { data: 'longNames' });
+  await openSpace(page, spaceName);
+  await pickModel(page, 'Mid-century chair from the Sunday market', 'Imported');
+  await tapScene(page, 0.6, 0.58);
+  await getButton(page, 'Dismiss').click();
+  await captureScreen(page, 'ar-long-names');
+  await updateSpace(page);
+  await leaveArSession(page);
+  await page.evaluate(async () => {
+    const { fileStore } = window.preview.services;
+    for (const { path } of await fileStore.listFiles('models')) await fileStore.deleteFile(path);
+  });
+  await openSpace(page, spaceName);
+  await captureScreen(page, 'ar-unrestored-items');
+});
+
 test('placing and editing', async ({ page }) => {
   await openApp(page);
   await getButton(page, 'New AR session').click();
@@ -39,7 +64,8 @@ test('placing and editing', async ({ page }) => {
   await page.getByRole('radio', { name: 'Half' }).click();
   await captureScreen(page, 'ar-presets');
   await getButton(page, 'Close presets').click();
-  await placeModel(page, 'Floor lamp', 0.25, 0.5);
+  await placeModel(page, 'Toy robot', 0.5, 0.5);
+  await captureScreen(page, 'ar-overlap');
   await leaveArSession(page);
   await captureScreen(page, 'ar-leave-prompt');
   await getButton(page, 'Save and leave').click();

@@ -7,7 +7,7 @@ import type { DialogContent } from '@/stores/dialogStore';
 
 import { useArSession, useHasUnsavedWork } from './useArSession';
 
-const SAVE_PROMPT: DialogContent = {
+export const SAVE_PROMPT: DialogContent = {
   title: 'Save before leaving?',
   message: 'Your layout has changes that are not saved yet.',
   actions: [

@@ -35,9 +35,12 @@ export function createAlignmentActions(
 
   async function beginAlignment(): Promise<void> {
     const position = await findInitialPosition();
-    if (sessionStore.getState().phase !== 'aligning') return;
+    const { phase, unrestoredItems } = sessionStore.getState();
+    if (phase !== 'aligning') return;
     const { items, selectItem } = layoutStore.getState();
-    const pivot = getBottomCenter(items.map((item) => getPosition(item.transform)));
+    const pivot = getBottomCenter(
+      [...items, ...unrestoredItems].map((item) => getPosition(item.transform)),
+    );
     selectItem(null);
     sessionStore.setState({ alignment: { pivot, position, rotationY: 0 } });
   }

@@ -1,23 +1,34 @@
-import { type ClipPlayback, EMPTY_SCENE, type Scene } from '@/services/ar/sceneSynchronizer';
+import {
+  type ClipPlayback,
+  EMPTY_SCENE,
+  type Scene,
+  type SceneModel,
+} from '@/services/ar/sceneSynchronizer';
 import { alignItems } from '@/services/layout/alignment';
 import type { LayoutState } from '@/stores/layoutStore';
 import type { PlacedItem } from '@/types/space';
 
 import type { SessionState } from './sessionStore';
 
-function getVisibleItems(
-  { anchoring, alignment }: SessionState,
-  items: PlacedItem[],
-): PlacedItem[] {
-  if (alignment) return alignItems(items, alignment);
-  return anchoring === 'anchored' ? items : [];
+function getVisibleItems(session: SessionState, layout: LayoutState): PlacedItem[] {
+  if (session.alignment) return alignItems(layout.items, session.alignment);
+  if (session.anchoring !== 'anchored') return [];
+  return layout.items.map((item) =>
+    item.id === layout.selectedItemId ? { ...item, ...session.liveAdjustments } : item,
+  );
 }
 
-function getClipPlayback(item: PlacedItem, session: SessionState): ClipPlayback | null {
-  if (item.activeClip === null) return null;
+function getClipPlayback(
+  item: PlacedItem,
+  model: SceneModel,
+  session: SessionState,
+): ClipPlayback | null {
+  // A stored item can name a clip that has been renamed since.
+  const clip = model.clips.find(({ name }) => name === item.activeClip);
+  if (!clip) return null;
   const unfinishedState = item.isClipPaused ? 'paused' : 'playing';
   const state = session.finishedClipItemIds.includes(item.id) ? 'finished' : unfinishedState;
-  return { clipName: item.activeClip, loop: item.loop, state };
+  return { clipName: clip.name, loop: item.loop, state };
 }
 
 export function describeScene(
@@ -25,17 +36,18 @@ export function describeScene(
   layout: LayoutState,
   canPlayClips: boolean,
 ): Scene {
-  const { phase, tool, sceneModels } = session;
+  const { phase, anchoring, tool, sceneModels } = session;
   if (phase === 'coaching') return EMPTY_SCENE;
 
-  const items = getVisibleItems(session, layout.items).flatMap((item) => {
+  const items = getVisibleItems(session, layout).flatMap((item) => {
     const model = sceneModels[item.modelId];
-    // A stored item can name a clip that has been renamed since.
-    const hasClip = model?.clips.some((clip) => clip.name === item.activeClip);
-    const playback = canPlayClips && hasClip ? getClipPlayback(item, session) : null;
-    return model ? [{ ...item, model, playback, isPoseProvisional: phase === 'aligning' }] : [];
+    if (!model) return [];
+    const playback = canPlayClips ? getClipPlayback(item, model, session) : null;
+    return [{ ...item, model, playback, isPoseProvisional: phase === 'aligning' }];
   });
-  if (phase !== 'editing') return { ...EMPTY_SCENE, items };
+  if (phase !== 'editing') {
+    return { ...EMPTY_SCENE, items, isSurfaceIndicatorVisible: anchoring !== 'anchored' };
+  }
 
   return {
     items,

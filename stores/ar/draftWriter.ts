@@ -1,23 +1,19 @@
-import { Mutex } from 'async-mutex';
-
 import { type CapturedScan, stageScan } from '@/services/ar/scanStaging';
 import { canSaveWorldMap } from '@/services/ar/sessionReducer';
 import { attachAnchorPoses } from '@/services/layout/anchorPoses';
+import { createDraftScheduler, type DraftScheduler } from '@/stores/draftScheduler';
 import { findItem } from '@/stores/layoutStore';
 import type { PlacedItem } from '@/types/space';
 import type { Unsubscribe } from '@/types/subscription';
 
 import { hasUnsavedWork, type SessionContext } from './sessionStore';
 
-export const DRAFT_DEBOUNCE_MS = 1000;
 /** A world map is up to 30 MB, so most draft writes keep the previous one. */
 export const DRAFT_SCAN_INTERVAL_MS = 60_000;
 
 /** Keeps a draft stored exactly while the session has unsaved work. */
-export interface DraftWriter {
+export interface DraftWriter extends Pick<DraftScheduler, 'flushDraft'> {
   observeEdits(): Unsubscribe[];
-  /** Performs a scheduled write now. Resolves when no write is left. */
-  flushDraft(): Promise<void>;
   /** Call when the items move to a world space that the draft's world map does not describe. */
   invalidateScan(): void;
   /** Leaves the stored draft as it is. Later edits go to a new one. */
@@ -26,12 +22,14 @@ export interface DraftWriter {
 
 export function createDraftWriter(context: SessionContext): DraftWriter {
   const { services, source, sessionStore, layoutStore, showToast } = context;
-  const mutex = new Mutex();
+  const { observeEdits, scheduleWrite, flushDraft } = createDraftScheduler({
+    layoutStore,
+    showToast,
+    writeDraft,
+  });
   let draftId = source.draftId ?? services.createId();
   let hasValidScan = source.draftId !== null && source.worldMapUri !== null;
   let lastScanTimeMs = -Infinity;
-  let timerId: ReturnType<typeof setTimeout> | undefined;
-  let hasReportedFailure = false;
 
   async function captureScanIfDue(items: PlacedItem[]): Promise<CapturedScan | null> {
     const session = sessionStore.getState();
@@ -73,29 +71,9 @@ export function createDraftWriter(context: SessionContext): DraftWriter {
     if (captured) recordScanAnchors(layout.items);
   }
 
-  function reportFailure(): void {
-    if (!hasReportedFailure) showToast("Couldn't back up your unsaved changes", 'warning');
-    hasReportedFailure = true;
-  }
-
-  function flushDraft(): Promise<void> {
-    if (timerId === undefined) return mutex.waitForUnlock();
-    clearTimeout(timerId);
-    timerId = undefined;
-    return mutex.runExclusive(writeDraft).catch(reportFailure);
-  }
-
-  function scheduleWrite(): void {
-    clearTimeout(timerId);
-    timerId = setTimeout(flushDraft, DRAFT_DEBOUNCE_MS);
-  }
-
   return {
     observeEdits: () => [
-      layoutStore.subscribe((layout, previous) => {
-        const isEdited = layout.revision !== previous.revision;
-        if (isEdited || layout.savedRevision !== previous.savedRevision) scheduleWrite();
-      }),
+      observeEdits(),
       sessionStore.subscribe((session, previous) => {
         const hasBecomeMapped = canSaveWorldMap(session) && !canSaveWorldMap(previous);
         if (hasBecomeMapped && !hasValidScan) scheduleWrite();

@@ -10,10 +10,10 @@ import type { SessionContext } from './sessionStore';
 
 export type ItemPlayback = Pick<PlacedItem, 'activeClip' | 'loop' | 'isClipPaused'>;
 
-/** The item edits that need the engine. All others are the layout store's own. */
+/** The item edits that involve the session. All others are the layout store's own. */
 export interface ItemActions {
   observeItems(): Unsubscribe[];
-  /** Shows the values without an edit. `commitAdjustments` must follow. */
+  /** Shows the values on the selected item, without an edit. */
   previewAdjustments(itemId: string, adjustments: Partial<ItemAdjustments>): void;
   commitAdjustments(itemId: string, adjustments: Partial<ItemAdjustments>): void;
   nudgeItem(itemId: string, direction: NudgeDirection): void;
@@ -43,8 +43,9 @@ export function createItemActions(context: SessionContext): ItemActions {
         itemIds.filter((id) => hasSamePlayback(findItem(layout, id), findItem(previous, id))),
       );
     }
-    if (layout.selectedItemId === null) return;
     const isNewSelection = layout.selectedItemId !== previous.selectedItemId;
+    if (isNewSelection) sessionStore.setState({ liveAdjustments: {} });
+    if (layout.selectedItemId === null) return;
     if (isNewSelection) applyAnchorDrift(context, layout.selectedItemId).catch(reportError);
     if (isNewSelection || isEdited) refreshSurfaces(context).catch(reportError);
   }
@@ -66,12 +67,16 @@ export function createItemActions(context: SessionContext): ItemActions {
   return {
     observeItems: () => [
       layoutStore.subscribe(handleLayoutChange),
+      sessionStore.subscribe(({ phase }, previous) => {
+        // An interruption can unmount the slider before it commits.
+        if (phase !== previous.phase) sessionStore.setState({ liveAdjustments: {} });
+      }),
       arEngine.addListener('clipFinished', (itemId) => {
         updateFinishedClips((itemIds) => [...itemIds, itemId]);
       }),
     ],
     previewAdjustments(itemId, adjustments) {
-      arEngine.update(itemId, adjustments).catch(reportError);
+      if (itemId !== layoutStore.getState().selectedItemId) return;
       sessionStore.setState({ liveAdjustments: adjustments });
     },
     commitAdjustments(itemId, adjustments) {

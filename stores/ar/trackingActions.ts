@@ -60,6 +60,7 @@ export function createTrackingActions(
 
     const { items, rewriteHistory } = layoutStore.getState();
     const restoredItems = restoreItemPoses([...items, ...unrestoredItems], restoredAnchors);
+    // Nothing can be edited before the restore, so the current revision is the only one.
     rewriteHistory(() => restoredItems.slice(0, items.length));
     sessionStore.setState({ unrestoredItems: restoredItems.slice(items.length) });
     dispatchEvent({ type: 'layoutAnchored' });
@@ -104,7 +105,7 @@ export function createTrackingActions(
       }),
       arEngine.addListener('interrupted', (isInterrupted) => {
         dispatchEvent({ type: 'interruptionChanged', isInterrupted });
-        // The engine begins its relocalization attempt after this event, and a new run must follow it.
+        // The engine begins to relocalize after this event, which a new run must then cancel.
         if (!isInterrupted) void Promise.resolve().then(resumeAfterInterruption);
       }),
       arEngine.addListener('sessionFailed', ({ isCameraUnauthorized }) => {

@@ -18,7 +18,8 @@ import { pressButton } from '@/__tests__/support/userActions';
 import { RELOCALIZATION_TIMEOUT_MS } from '@/config/limits';
 import { MAPPED_DELAY_MS } from '@/dev/ar/SimulatedTracking';
 import { createFakeServices, type FakeServices } from '@/dev/createFakeServices';
-import { DRAFT_DEBOUNCE_MS, DRAFT_SCAN_INTERVAL_MS } from '@/stores/ar/draftWriter';
+import { DRAFT_SCAN_INTERVAL_MS } from '@/stores/ar/draftWriter';
+import { DRAFT_DEBOUNCE_MS } from '@/stores/draftScheduler';
 
 async function restartAndContinueDraft(services: FakeServices): Promise<void> {
   await advanceTime(DRAFT_DEBOUNCE_MS);

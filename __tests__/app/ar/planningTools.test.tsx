@@ -4,6 +4,7 @@ import {
   dragScene,
   FLOOR_POINTS,
   pinchScene,
+  placeModel,
   renderSessionWithItem,
   startArSession,
   tapScene,
@@ -51,6 +52,27 @@ describe('Measure', () => {
     await pressButton('Done');
 
     expect(arEngine.scene.measurementLine).toBeNull();
+  });
+});
+
+describe('fit warning', () => {
+  it('names the overlapped item until a drag separates the two', async () => {
+    await renderSessionWithItem('Armchair');
+    await placeModel('Dining chair', FLOOR_POINTS[0]);
+    expect(screen.getByText('Overlaps Armchair')).toBeOnTheScreen();
+
+    await dragScene(FLOOR_POINTS[0], FLOOR_POINTS[2]);
+
+    expect(screen.getByText(/^\d+ cm from Armchair$/)).toBeOnTheScreen();
+  });
+
+  it('reports a crossed wall without blocking the edit', async () => {
+    const { arEngine } = await renderSessionWithItem('Three-seat sofa');
+
+    await pinchScene(3);
+
+    expect(screen.getByText('Crosses a wall')).toBeOnTheScreen();
+    expect(arEngine.getItems()).toMatchObject([{ scale: 3 }]);
   });
 });
 

@@ -172,6 +172,16 @@ it('commits one undo step when the pinch and rotation recognizers overlap', asyn
   expect(layoutStore.getState()).toMatchObject({ items: [{ rotationY: -0.8 }], undoStack: [{}] });
 });
 
+it('reverts an uncommitted preview when the session is interrupted', async () => {
+  const { items, layoutStore } = await openSpaceWithItem();
+  layoutStore.getState().selectItem(ITEM_ID);
+  items.previewAdjustments(ITEM_ID, { heightOffset: 1 });
+
+  services.arEngine.setInterrupted(true);
+
+  expect(services.arEngine.getItems()).toMatchObject([{ heightOffset: 0 }]);
+});
+
 it('deletes the scan of a save that is cancelled', async () => {
   const { saving } = await openSpaceWithItem();
   const expectedUris = services.fileStore.listAllUris();

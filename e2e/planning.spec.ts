@@ -1,0 +1,106 @@
+import { RELOCALIZATION_TIMEOUT_MS } from '@/config/limits';
+import type { Matrix4, Vector3 } from '@/types/geometry';
+import { getDistance, getPosition } from '@/utils/pose';
+
+import {
+  expectPosesInRoom,
+  getButton,
+  getPosesInRoom,
+  openSpace,
+  placeModel,
+  startArSession,
+  updateSpace,
+} from './support/arActions';
+import { performDrag, performTwist } from './support/gestures';
+import {
+  getSceneItems,
+  getViewportPoint,
+  openApp,
+  restartApp,
+  setScenario,
+} from './support/preview';
+import { expect, test } from './support/test';
+
+function getPairDistances(poses: Matrix4[]): number[] {
+  const positions = poses.map(getPosition);
+  return positions.flatMap((first) => positions.map((second) => getDistance(first, second)));
+}
+
+test('places a layout by hand in a room that never relocalizes', async ({ page }) => {
+  await page.clock.install();
+  await openApp(page, { data: 'oneSpace', relocalization: 'never' });
+  await getButton(page, 'Open Living room').click();
+  // The timeout starts only once the world map has loaded.
+  await expect(async () => {
+    await page.clock.fastForward(RELOCALIZATION_TIMEOUT_MS);
+    expect(await getButton(page, 'Place layout by hand').isVisible()).toBe(true);
+  }).toPass();
+  await getButton(page, 'Place layout by hand').click();
+  await expect.poll(() => getSceneItems(page)).not.toEqual([]);
+  const initialPoses = await getPosesInRoom(page);
+
+  await performDrag(page, getViewportPoint(page, 0.5, 0.5), getViewportPoint(page, 0.3, 0.55));
+  await performTwist(page, getViewportPoint(page, 0.5, 0.4), 40);
+  await getButton(page, 'Place layout here').click();
+
+  const alignedPoses = await getPosesInRoom(page);
+  expect(alignedPoses).not.toEqual(initialPoses);
+  expect(getPairDistances(alignedPoses)).toEqual(
+    getPairDistances(initialPoses).map((distance) => expect.closeTo(distance, 4)),
+  );
+
+  await updateSpace(page);
+  await restartApp(page);
+  await setScenario(page, { relocalization: 'succeeds' });
+  await openSpace(page, 'Living room');
+  await expectPosesInRoom(page, alignedPoses);
+});
+
+test('measures the distance between two points on the floor', async ({ page }) => {
+  await openApp(page);
+  await startArSession(page);
+  const positions: Vector3[] = [
+    [-0.3, -1.45, -2.4],
+    [0.6, -1.45, -3.6],
+  ];
+
+  await getButton(page, 'Measure').click();
+  for (const position of positions) {
+    const { x, y } = await page.evaluate(
+      (point) => window.preview.services.arEngine.camera.projectPoint(point),
+      position,
+    );
+    await page.touchscreen.tap(x, y);
+  }
+
+  await expect(page.getByText('1.5 m', { exact: true })).toBeVisible();
+});
+
+test('edits an item through the item list', async ({ page }) => {
+  await openApp(page, { data: 'oneSpace' });
+  await openSpace(page, 'Living room');
+  const [sofa] = await getSceneItems(page);
+
+  await getButton(page, 'Items').click();
+  await page.getByRole('radio', { name: /^Three-seat sofa,/ }).click();
+  await getButton(page, 'Move right').click();
+  await getButton(page, 'Turn clockwise').click();
+
+  const [editedSofa] = await getSceneItems(page);
+  expect(getPosition(editedSofa.transform)[0]).toBeCloseTo(getPosition(sofa.transform)[0] + 0.05);
+  expect(editedSofa.rotationY).toBeCloseTo(sofa.rotationY - Math.PI / 12);
+});
+
+test('continues unsaved edits after the app is killed', async ({ page }) => {
+  await openApp(page, { anchors: 'shifted' });
+  await startArSession(page);
+  await placeModel(page, 'Armchair');
+  const expectedPoses = await getPosesInRoom(page);
+  // Home stays mounted under the AR screen, and lists the draft once it is stored.
+  await expect(page.getByText('Unsaved layout')).toBeAttached();
+
+  await restartApp(page);
+  await getButton(page, 'Continue').click();
+
+  await expectPosesInRoom(page, expectedPoses);
+});
