@@ -53,8 +53,15 @@ export function createRecorderStore(services: AppServices): RecorderStore {
       const hasAudio = (await permissions.requestAccess('microphone')) === 'granted';
       if (get().phase !== 'starting') return null;
       set({ hasAudio });
-      const recording = await startVideoRecording(services, hasAudio);
-      if (get().phase === 'starting') await runTimerUntilStopped();
+      const recording = await startVideoRecording(services, hasAudio).catch((error: unknown) => {
+        // Whatever stopped the recorder may also have made the engine reject.
+        if (get().phase === 'starting') throw error;
+      });
+      if (!recording || get().phase !== 'starting') {
+        await recording?.discardRecording();
+        return null;
+      }
+      await runTimerUntilStopped();
       return recording.finishRecording(spaceId);
     }
 

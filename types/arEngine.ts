@@ -133,7 +133,10 @@ export interface ArEngine {
   /** Outlines one item, or none. */
   select(itemId: string | null): Promise<void>;
 
-  /** Shows a translucent model on the surface at the view's centre, with +Z towards the camera. */
+  /**
+   * Shows a translucent model on the surface at the view's centre, with +Z towards the camera.
+   * Rejects with 'unreadableModel'.
+   */
   setPreviewModel(previewModel: PreviewModel | null): Promise<void>;
   /** Shows the detected horizontal surfaces and a reticle at the view's centre. On after `start`. */
   setSurfaceIndicatorVisible(isVisible: boolean): Promise<void>;

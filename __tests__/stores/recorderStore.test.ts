@@ -80,6 +80,14 @@ test('does not start when stopped during the microphone prompt', async () => {
   expect(services.fileStore.listAllUris()).toEqual([]);
 });
 
+test('discards a recording that is stopped before its first frame', async () => {
+  const { services, recordVideo, stopRecording } = await createRecorder();
+  jest.spyOn(services.arEngine, 'startVideo').mockImplementation(async () => stopRecording());
+
+  expect(await recordVideo(null)).toBeNull();
+  expect(services.fileStore.listAllUris()).toEqual([]);
+});
+
 test('ignores a second start', async () => {
   const { recordVideo } = await createRecorder();
   void recordVideo(null);

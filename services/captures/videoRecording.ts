@@ -8,6 +8,7 @@ const POSTER_DIMENSION_PIXELS = 960;
 export interface VideoRecording {
   /** Adds the video to the Gallery. A failure leaves no file. */
   finishRecording(spaceId: string | null): Promise<Capture>;
+  discardRecording(): Promise<void>;
 }
 
 export async function startVideoRecording(
@@ -18,8 +19,12 @@ export async function startVideoRecording(
   const fileUri = fileStore.createTemporaryUri('mp4');
   const posterUri = fileStore.createTemporaryUri('jpg');
 
-  async function deleteFilesAndRethrow(error: unknown): Promise<never> {
+  async function deleteFiles(): Promise<void> {
     await Promise.all([fileUri, posterUri].map((uri) => fileStore.deleteTemporaryEntry(uri)));
+  }
+
+  async function deleteFilesAndRethrow(error: unknown): Promise<never> {
+    await deleteFiles();
     throw error;
   }
 
@@ -40,5 +45,7 @@ export async function startVideoRecording(
         spaceId,
       });
     },
+    // stopVideo rejects if no frame was recorded.
+    discardRecording: () => arEngine.stopVideo().then(deleteFiles, deleteFiles),
   };
 }
