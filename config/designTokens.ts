@@ -87,6 +87,8 @@ export const CAMERA_PALETTE: Palette = {
   segmentThumb: '#2563EB',
   accentFill: '#2563EB',
   accent: { icon: '#60A5FA', tint: 'rgba(96, 165, 250, 0.2)', text: '#DBEAFE' },
+  success: { icon: '#30D158', tint: 'rgba(48, 209, 88, 0.16)', text: '#BBF7D0' },
+  warning: { icon: '#FBBF24', tint: 'rgba(255, 255, 255, 0.12)', text: '#FDE68A' },
   danger: { icon: '#FF6961', tint: 'rgba(255, 69, 58, 0.2)', text: '#FECACA' },
 };
 
