@@ -15,6 +15,9 @@ import { getItemCenter, type SimulatedItem } from './ar/SimulatedScene';
 import { SimulatedSession } from './ar/SimulatedSession';
 import type { FakeFileStore } from './FakeFileStore';
 
+/** On a phone, a shorter recording has no frame and fails. */
+const MIN_VIDEO_DURATION_SECONDS = 0.15;
+
 interface Recording {
   outputUri: string;
   hasAudio: boolean;
@@ -47,14 +50,17 @@ export class FakeArEngine extends SimulatedSession implements ArEngine {
   }
 
   async findItemAtPoint(x: number, y: number): Promise<string | null> {
+    this.requireSession();
     return this.scene.findNearestItemId(this.camera.getRay({ x, y }));
   }
 
   async getItemPoses(): Promise<ItemPoses> {
+    this.requireSession();
     return this.scene.getAnchorPoses();
   }
 
   async place(modelUri: string, pose: Matrix4, options: PlaceOptions): Promise<void> {
+    this.requireSession();
     const { scene } = this;
     const item = scene.addItem(modelUri, pose, options);
     try {
@@ -116,11 +122,13 @@ export class FakeArEngine extends SimulatedSession implements ArEngine {
   }
 
   async capturePhoto(outputUri: string, options: PhotoOptions = {}): Promise<void> {
+    this.requireSession();
     this.photoRequests.push(options);
     await this.fileStore.writeFile(outputUri, await this.media.encodePhoto(options));
   }
 
   async startVideo(outputUri: string, { hasAudio }: { hasAudio: boolean }): Promise<void> {
+    this.requireSession();
     if (this.recording !== null) throw new Error('startVideo was called during a recording');
     const stopRecording = this.media.startRecording();
     this.recording = { outputUri, hasAudio, startTimeMs: Date.now(), stopRecording };
@@ -131,7 +139,11 @@ export class FakeArEngine extends SimulatedSession implements ArEngine {
     const { outputUri, startTimeMs, stopRecording } = this.recording;
     const durationSeconds = (Date.now() - startTimeMs) / 1000;
     this.recording = null;
-    await this.fileStore.writeFile(outputUri, await stopRecording());
+    const bytes = await stopRecording();
+    if (durationSeconds < MIN_VIDEO_DURATION_SECONDS) {
+      throw new Error(`A recording with durationSeconds ${durationSeconds} has no frame`);
+    }
+    await this.fileStore.writeFile(outputUri, bytes);
     return { durationSeconds };
   }
 }

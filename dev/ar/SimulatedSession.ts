@@ -102,10 +102,11 @@ export class SimulatedSession {
   }
 
   async loadWorldMap(worldMapUri: string): Promise<void> {
+    this.requireSession();
+    this.resetSession();
     const sceneAtCall = this.scene;
     const worldMap = await readWorldMap(this.fileStore, worldMapUri);
     if (this.scene !== sceneAtCall) return;
-    this.resetSession();
     this.pendingWorldMap = worldMap;
     this.tracking.beginRelocalization();
   }
@@ -115,6 +116,7 @@ export class SimulatedSession {
   }
 
   async getWorldMap(outputUri: string, itemIds: string[]): Promise<ItemPoses> {
+    this.requireSession();
     const mappingStatus = this.tracking.getMappingStatus();
     if (mappingStatus !== 'mapped' && mappingStatus !== 'extending') {
       throw new AppError('mapNotReady', `mappingStatus is ${mappingStatus}`);
@@ -125,6 +127,7 @@ export class SimulatedSession {
   }
 
   async hitTest(x: number, y: number): Promise<HitTestResult | null> {
+    this.requireSession();
     const { width, height } = this.camera.viewSize;
     const { left, top, right, bottom } = this.scenario.hitRectangle;
     const isInRectangle =
@@ -135,10 +138,12 @@ export class SimulatedSession {
   }
 
   async getScreenRay(x: number, y: number): Promise<Ray | null> {
+    this.requireSession();
     return this.camera.getRay({ x, y });
   }
 
   async getCameraPosition(): Promise<Vector3> {
+    this.requireSession();
     return this.camera.getPosition();
   }
 
@@ -152,11 +157,16 @@ export class SimulatedSession {
   }
 
   async getSurfaces(): Promise<Surface[]> {
+    this.requireSession();
     if (!this.hasPlane()) return [];
     return getRoomSurfaces().map(({ alignment, boundary }) => ({
       alignment,
       boundary: boundary.map((point) => transformPoint(this.camera.roomPose, point)),
     }));
+  }
+
+  protected requireSession(): void {
+    if (this.sessionState === 'stopped') throw new Error('The call requires a started session');
   }
 
   private resetSession(): void {

@@ -47,6 +47,7 @@ const PROBLEM_STATES: Record<ArScenario['trackingProblem'], TrackingState | null
   dark: 'insufficientFeatures',
   featureless: 'insufficientFeatures',
   fast: 'excessiveMotion',
+  lost: 'relocalizing',
 };
 
 interface TrackingDelegate {

@@ -10,8 +10,8 @@ export interface ArScenario {
   hasAnchorShift: boolean;
   /** 'progressing' advances on a timer; any other value is reported throughout. */
   mappingStatus: MappingStatus | 'progressing';
-  /** A problem also delays relocalization until it ends. */
-  trackingProblem: 'none' | 'dark' | 'fast' | 'featureless';
+  /** 'lost' reports 'relocalizing' without an interruption. Any problem delays relocalization. */
+  trackingProblem: 'none' | 'dark' | 'fast' | 'featureless' | 'lost';
   /** In fractions of the view. A hit test outside it misses. */
   hitRectangle: { left: number; top: number; right: number; bottom: number };
 }

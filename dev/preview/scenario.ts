@@ -62,7 +62,7 @@ const OPTIONS = {
   ),
   tracking: defineOption(
     'Tracking problem',
-    ['none', 'dark', 'fast', 'featureless'],
+    ['none', 'dark', 'fast', 'featureless', 'lost'],
     ({ arEngine }, trackingProblem) => arEngine.setScenario({ trackingProblem }),
   ),
   relocalization: defineOption('Relocalization', ['succeeds', 'never'], ({ arEngine }, value) =>

@@ -13,6 +13,7 @@ const SETTLE_DELAY_FACTOR = 10;
 const CANVAS_FILTERS: Record<ArScenario['trackingProblem'], string> = {
   none: 'none',
   featureless: 'none',
+  lost: 'none',
   dark: 'brightness(0.3)',
   fast: 'blur(3px)',
 };

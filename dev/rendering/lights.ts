@@ -22,8 +22,8 @@ export function createLights(): Group {
     far: 10,
   });
 
-  const frontLight = new DirectionalLight('#ffffff', 1.1);
+  const frontLight = new DirectionalLight('#ffffff', 1.5);
   frontLight.position.set(2.5, 1.5, 4);
-  const ambientLight = new HemisphereLight('#ffffff', '#a8937c', 1.5);
+  const ambientLight = new HemisphereLight('#ffffff', '#c4b29e', 1.5);
   return new Group().add(overheadLight, frontLight, ambientLight);
 }

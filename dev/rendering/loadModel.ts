@@ -89,6 +89,9 @@ export async function loadModel(fileStore: FakeFileStore, modelUri: string): Pro
   try {
     return await parseUsdz(await fileStore.readFile(modelUri));
   } catch (cause) {
-    throw new AppError('unreadableModel', `${modelUri} is not a readable USDZ file`, { cause });
+    throw new AppError('unreadableModel', `${modelUri} is not a readable USDZ file`, {
+      cause,
+      userDetail: "The browser preview can't draw this file. It may still work on a phone.",
+    });
   }
 }

@@ -8,7 +8,8 @@ export const test = baseTest.extend({
     const previewHost = new URL(baseURL!).host;
     const problems: string[] = [];
     page.on('console', (message) => {
-      if (message.type() === 'error') problems.push(`Console error: ${message.text()}`);
+      if (message.type() !== 'error') return;
+      problems.push(`Console error: ${message.text()} (${message.location().url})`);
     });
     page.on('pageerror', (error) => problems.push(`Uncaught error: ${error.stack ?? error}`));
     page.on('request', (request) => {
