@@ -22,4 +22,4 @@ export const CROP_RADIUS_RATIO = 1.25;
 export const ZOOM_STEP_RATIO = 1.25;
 
 /** The centre and the edge of Immersive's background: mid tones, so that black subjects show. */
-export const IMMERSIVE_BACKGROUND_COLORS = ['#56657C', '#131B2E'] as const;
+export const IMMERSIVE_BACKGROUND_COLORS = ['#64748B', '#27334A'] as const;

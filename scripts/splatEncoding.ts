@@ -44,3 +44,20 @@ export function createRowSource(rows: Uint8Array): SplatSource {
     readRows: (consumeRows) => consumeRows(rows, 1),
   };
 }
+
+/** The vertex properties of a standard splat PLY, by name. */
+export function getPlyValues({
+  position,
+  scale,
+  rotation,
+  color,
+  opacity,
+}: Gaussian): Record<string, number> {
+  const [x, y, z] = position;
+  const values: Record<string, number> = { x, y, z, opacity: Math.log(opacity / (1 - opacity)) };
+  for (const [index, channel] of color.entries())
+    values[`f_dc_${index}`] = (channel - 0.5) * 2 * Math.sqrt(Math.PI);
+  for (const [index, sigma] of scale.entries()) values[`scale_${index}`] = Math.log(sigma);
+  for (const [index, component] of rotation.entries()) values[`rot_${index}`] = component;
+  return values;
+}

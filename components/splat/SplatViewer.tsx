@@ -2,12 +2,13 @@ import { type ReactElement, useState } from 'react';
 
 import { BlockedScreen } from '@/components/ar/BlockedScreen';
 import { CameraGate } from '@/components/ar/CameraGate';
+import { MESSAGE_BY_FAILURE_REASON } from '@/components/ar/failureMessages';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useSplatPresentation } from '@/hooks/splat/useSplatPresentation';
 import { useSplatScene } from '@/hooks/splat/useSplatScene';
 import { useServices } from '@/hooks/useServices';
 import type { Model } from '@/types/model';
-import { describeError, describeErrorCode, type UserMessage } from '@/utils/errorMessages';
+import { describeError, type UserMessage } from '@/utils/errorMessages';
 
 import { ImmersiveView } from './ImmersiveView';
 import { SceneLoading } from './SceneLoading';
@@ -45,7 +46,7 @@ function FailureScreen({
 }
 
 function UnsupportedArScreen({ onClose }: { onClose(): void }): ReactElement {
-  const { title, detail } = describeErrorCode('unsupportedDevice');
+  const { title, detail } = MESSAGE_BY_FAILURE_REASON.unsupportedDevice;
   return (
     <BlockedScreen
       icon="cube"

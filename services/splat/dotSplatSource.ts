@@ -36,12 +36,13 @@ export async function openDotSplatSource(reader: ByteReader): Promise<SplatSourc
 /** Without a signature, unit quaternions are what tells the format from other bytes. */
 function requireSplatContent(rows: Uint8Array): void {
   if (hasPlySignature(rows)) throw createSplatError('plyNamedSplat', 'file starts with "ply"');
+  if (rows.every((byte) => byte < 128)) throw createSplatError('notSplat', 'file is ASCII text');
   let unitCount = 0;
   for (let offset = ROTATION_BYTE_OFFSET; offset < rows.length; offset += ROW_BYTE_LENGTH) {
     const components = [0, 1, 2, 3].map((index) => (rows[offset + index] - 128) / 128);
     if (Math.abs(Math.hypot(...components) - 1) <= QUATERNION_LENGTH_TOLERANCE) unitCount += 1;
   }
-  if (unitCount === 0 || unitCount < countRows(rows) * MIN_UNIT_QUATERNION_FRACTION) {
+  if (unitCount < countRows(rows) * MIN_UNIT_QUATERNION_FRACTION) {
     throw createSplatError(
       'notSplat',
       `${unitCount} of ${countRows(rows)} probed rows hold a unit quaternion`,

@@ -45,9 +45,11 @@ export async function computeSceneBounds(
     Math.max(...getBoundsSize(bounds)) > BACKDROP_EXTENT_RATIO * interquartileRange;
   if (!hasBackdrop) return { bounds, subjectBounds: bounds };
 
+  // The fences alone would reach far below the ground, and the scene would hover over the table.
+  const limits = await computeQuantileBounds(positions, 0.05, slicer);
   const margin = SUBJECT_FENCE_RATIO * interquartileRange;
-  const min = mapAxes((axis) => Math.max(quartiles.min[axis] - margin, bounds.min[axis]));
-  const max = mapAxes((axis) => Math.min(quartiles.max[axis] + margin, bounds.max[axis]));
+  const min = mapAxes((axis) => Math.max(quartiles.min[axis] - margin, limits.min[axis]));
+  const max = mapAxes((axis) => Math.min(quartiles.max[axis] + margin, limits.max[axis]));
   return { bounds, subjectBounds: { min, max } };
 }
 

@@ -15,8 +15,11 @@ const MIN_DISTANCE = 0.02;
 const MAX_DISTANCE = 60;
 /** With the target this close, orbiting amounts to looking around. */
 export const WALKING_DISTANCE = 0.2;
-/** Leaves room for the controls above and below the subject. */
-const FRAMED_HEIGHT_FRACTION = 0.56;
+/** These leave room for the controls, and for the splats beyond the percentile bounds. */
+const FRAMED_WIDTH_FRACTION = 0.92;
+const FRAMED_HEIGHT_FRACTION = 0.43;
+/** Raises the image, in clip space, because the lower controls are the taller ones. */
+const LENS_SHIFT = 0.1;
 
 export interface OrbitCamera {
   target: Vector3;
@@ -39,7 +42,7 @@ export function createFramingCamera(subjectSize: Vector3, viewSize: ViewSize): O
   const projectedHeight =
     height * Math.cos(INITIAL_ORBIT_PITCH) + diagonal * Math.sin(INITIAL_ORBIT_PITCH);
   const unitsPerPoint = Math.max(
-    diagonal / viewSize.width,
+    diagonal / (FRAMED_WIDTH_FRACTION * viewSize.width),
     projectedHeight / (FRAMED_HEIGHT_FRACTION * viewSize.height),
   );
   return {
@@ -142,5 +145,6 @@ export function getProjectionMatrix(viewSize: ViewSize): Matrix4 {
     NEAR_PLANE,
     Infinity,
   );
+  matrix[9] = -LENS_SHIFT;
   return matrix;
 }

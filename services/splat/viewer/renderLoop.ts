@@ -6,7 +6,7 @@ import { DepthSorter, type SortableScene } from '../depthSorter';
 import { createTimeSlicer, SORT_SLICE_DURATION_MS } from '../timeSlicer';
 
 /** A handheld AR camera never rests. Without a pause, sorting would occupy the thread fully. */
-export const SORT_PAUSE_MS = 50;
+const SORT_PAUSE_MS = 50;
 
 export interface FrameRenderer {
   /** Copies `order`. */

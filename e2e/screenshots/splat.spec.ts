@@ -1,0 +1,88 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { getButton } from '../support/arActions';
+import { captureScreen } from '../support/captureScreen';
+import { openLibrary, openModelDetail, selectOption } from '../support/libraryActions';
+import { openApp, restartApp, setScenario } from '../support/preview';
+import { importSplat, openSplatViewer, placeSplat } from '../support/splatActions';
+import { test } from '../support/test';
+
+const SAMPLE_NAME = 'Pagoda garden';
+const SAMPLE_PATH = path.resolve(__dirname, '../../assets/splats/pagoda-garden.splat');
+/** Covers a sort and a frame with software WebGL. */
+const RENDER_DURATION_MS = 4000;
+
+/** Software WebGL takes minutes to draw a million splats, so only the stored counts are raised. */
+async function raiseStoredSplatCounts(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    const { keyValueStore } = window.preview.services;
+    for (const key of await keyValueStore.getAllKeys()) {
+      const value = (await keyValueStore.getItem(key))!
+        .replace(/"splatCount":\d+/, '"splatCount":2412930')
+        .replace(/"renderedSplatCount":\d+/, '"renderedSplatCount":1000000');
+      await keyValueStore.setItem(key, value);
+    }
+  });
+}
+
+test('Splat viewer modes', async ({ page }) => {
+  await openApp(page, { view: 'table', surface: 'never' });
+  await openLibrary(page);
+  await openSplatViewer(page, SAMPLE_NAME);
+  await getButton(page, 'Take photo').waitFor();
+  await page.waitForTimeout(RENDER_DURATION_MS);
+  await captureScreen(page, 'splat-immersive');
+
+  await selectOption(page, 'Tabletop AR');
+  await captureScreen(page, 'splat-coaching');
+
+  await setScenario(page, { surface: 'succeeds' });
+  await getButton(page, 'Place scene').waitFor();
+  await captureScreen(page, 'splat-placing');
+
+  await placeSplat(page);
+  await page.waitForTimeout(RENDER_DURATION_MS);
+  await captureScreen(page, 'splat-tabletop');
+
+  await setScenario(page, { session: 'failed' });
+  await getButton(page, 'Start over').waitFor();
+  await captureScreen(page, 'splat-session-failed');
+});
+
+test('Splat viewer loading and blocked states', async ({ page }) => {
+  await openApp(page, { ar: 'unsupported' });
+  await openLibrary(page);
+  await openModelDetail(page, SAMPLE_NAME);
+  await page.route('**/*pagoda-garden*.splat*', () => {});
+  await getButton(page, 'View scene').click();
+  await captureScreen(page, 'splat-loading');
+
+  await getButton(page, 'Close').click();
+  await page.unrouteAll();
+  await getButton(page, 'View scene').click();
+  await selectOption(page, 'Tabletop AR');
+  await captureScreen(page, 'splat-ar-unsupported');
+
+  await page.evaluate(() => {
+    WebGL2RenderingContext.prototype.getError = () => WebGL2RenderingContext.OUT_OF_MEMORY;
+  });
+  await getButton(page, 'Back to Immersive').click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'splat-render-failed');
+});
+
+test('Splat viewer above the splat limit', async ({ page }) => {
+  const name = 'Kyoto temple garden on a spring morning';
+  await openApp(page);
+  await importSplat(page, `${name}.splat`, readFileSync(SAMPLE_PATH));
+  await raiseStoredSplatCounts(page);
+  await restartApp(page);
+  await openLibrary(page, 'Imported');
+  await openSplatViewer(page, name);
+  await page.getByText(/most visible of/).waitFor();
+  await page.waitForTimeout(RENDER_DURATION_MS);
+  await captureScreen(page, 'splat-over-limit');
+});
