@@ -34,6 +34,9 @@ module.exports = {
   ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
+    // As in Metro: the worklets plugin does not recognize the gestures of the CommonJS build.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^three$': '<rootDir>/node_modules/three/build/three.module.js',
   },
   // The first screen test of a run transforms React Native itself.

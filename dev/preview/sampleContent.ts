@@ -17,7 +17,7 @@ export interface SampleData {
 }
 
 /** The catalog model that every simulated object capture produces. */
-export const SCANNED_MODEL_NAME = 'Fiddle-leaf fig';
+export const SCANNED_MODEL_NAME = 'Vase trio';
 
 const LIVING_ROOM: SamplePlacement[] = [
   ['Three-seat sofa', -0.6, -2.3, 0],
@@ -29,6 +29,12 @@ const READING_CORNER: SamplePlacement[] = [
   ['Armchair', -0.75, -1.2, 15],
   ['Floor lamp', -1.5, -1.7, 0],
   ['Fiddle-leaf fig', 0.05, -2, 0],
+];
+const BEDROOM: SamplePlacement[] = [
+  ['Double bed', -0.6, -1.6, 0],
+  ['Nightstand', -1.78, -2.42, 0],
+  ['Round jute rug', -0.45, 0.1, 0],
+  ['Woven bench', -0.6, -0.2, 0],
 ];
 
 const NO_DATA: SampleData = { spaces: {}, imports: {}, hasCaptures: false, isPro: false };
@@ -45,6 +51,19 @@ export const SAMPLE_DATA = {
   oneSpace: { ...NO_DATA, spaces: { 'Living room': LIVING_ROOM } },
   sample: STANDARD_DATA,
   pro: { ...STANDARD_DATA, isPro: true },
+  showcase: {
+    ...STANDARD_DATA,
+    isPro: true,
+    spaces: {
+      'Reading corner': [
+        ...READING_CORNER,
+        ['Round jute rug', -0.6, -0.8, 0],
+        ['Pouf', -0.45, -0.35, 0],
+      ],
+      Bedroom: BEDROOM,
+      'Living room': [...LIVING_ROOM, ['Wool rug', -0.6, -0.75, 0], ['Pouf', -0.05, -0.15, 0]],
+    },
+  },
   longNames: {
     ...STANDARD_DATA,
     spaces: {
