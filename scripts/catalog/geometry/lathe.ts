@@ -56,7 +56,7 @@ export function createSphere(
   radius: number,
   options: LatheOptions = {},
 ): PartTree {
-  const segmentCount = options.segmentCount ?? (radius < 0.02 ? 12 : 24);
+  const segmentCount = options.segmentCount ?? (radius < 0.02 ? 16 : 24);
   const profile = sampleInterval(0, Math.PI, segmentCount / 2 + 1).map((angle): Point2 => [
     radius * Math.sin(angle),
     -radius * Math.cos(angle),
@@ -108,14 +108,15 @@ export function createSlab(
 ): PartTree {
   const { edgeRadius = 0.004, undercut = 0 } = options;
   const flatMargin = 2.5 * edgeRadius;
+  const sideProfile: Point2[] =
+    undercut > 0
+      ? [
+          [undercut, -thickness],
+          [0, -0.4 * thickness],
+        ]
+      : [[0, -thickness]];
   const edgeProfile = filletCorners(
-    [
-      [undercut + flatMargin, -thickness],
-      [undercut, -thickness],
-      ...(undercut > 0 ? [[0, -thickness * 0.4] as Point2] : []),
-      [0, 0],
-      [flatMargin, 0],
-    ],
+    [[undercut + flatMargin, -thickness], ...sideProfile, [0, 0], [flatMargin, 0]],
     edgeRadius,
   );
   const segmentCount = outline.length - 1;
@@ -137,7 +138,8 @@ export function createSlab(
   ];
   const getUv = (rowIndex: number, columnIndex: number): Point2 => {
     const { x, y, z } = rows[rowIndex][columnIndex];
-    return [x, z - y];
+    // Unfolding the edge outward keeps the texture continuous with the top face.
+    return new Vector2(x, z).setLength(Math.hypot(x, z) - y).toArray();
   };
   return transformParts(options, { geometry: triangulateGrids([{ rows, getUv }]), material });
 }

@@ -16,7 +16,7 @@ export function getIndices(geometry: BufferGeometry): number[] {
   return Array.from(geometry.index.array);
 }
 
-function getPositions(geometry: BufferGeometry): Vector3[] {
+export function getPositions(geometry: BufferGeometry): Vector3[] {
   const attribute = geometry.getAttribute('position');
   return createRange(attribute.count).map((index) =>
     new Vector3().fromBufferAttribute(attribute, index),

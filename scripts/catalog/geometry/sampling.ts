@@ -48,7 +48,8 @@ export function filletCorners(polyline: Point2[], radius: number): Point2[] {
       const edge = new Vector2(...neighbor).sub(corner);
       return edge.setLength(Math.min(radius, edge.length() * 0.45)).add(corner);
     });
-    return new QuadraticBezierCurve(start, corner, end).getPoints(2).map(({ x, y }) => [x, y]);
+    const fillet = new QuadraticBezierCurve(start, corner, end);
+    return fillet.getPoints(radius > 0.02 ? 6 : 2).map(({ x, y }) => [x, y]);
   });
 }
 

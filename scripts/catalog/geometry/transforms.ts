@@ -1,7 +1,7 @@
-import { Euler, MathUtils, Matrix4, Quaternion, Vector3 } from 'three';
+import { Euler, Float32BufferAttribute, MathUtils, Matrix4, Quaternion, Vector3 } from 'three';
 
-import type { Part, PartTree, Point3, Transform } from '../types';
-import { deformGeometry, reverseWinding } from './meshing';
+import type { Part, PartTree, Point2, Point3, Transform } from '../types';
+import { deformGeometry, getPositions, reverseWinding } from './meshing';
 import { createRange } from './sampling';
 
 export function flattenParts(tree: PartTree): Part[] {
@@ -59,6 +59,14 @@ export function deformParts(mapPosition: (position: Vector3) => Vector3, tree: P
     ...part,
     geometry: deformGeometry(part.geometry, mapPosition),
   }));
+}
+
+/** Replaces the UVs with a projection of the vertex positions. */
+export function projectUvs(getUv: (position: Vector3) => Point2, tree: PartTree): PartTree {
+  return flattenParts(tree).map((part) => {
+    const uvs = new Float32BufferAttribute(getPositions(part.geometry).flatMap(getUv), 2);
+    return { ...part, geometry: part.geometry.clone().setAttribute('uv', uvs) };
+  });
 }
 
 export function bindToJoint(jointName: string, tree: PartTree): PartTree {

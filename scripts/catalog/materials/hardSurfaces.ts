@@ -16,7 +16,7 @@ export function createWood(name: string, lightHex: string, darkHex: string): Mat
     const pores = sampleNoise(u, v, [14, 240], 4);
     return mixColors(light, dark, 0.3 + 0.3 * ring + 0.42 * tone + 0.17 * pores);
   };
-  return { name, color: { sizePixels: [384, 512], getPixel }, roughness: 0.5, tileSizeMeters: 0.8 };
+  return { name, color: { sizePixels: [448, 768], getPixel }, roughness: 0.5, tileSizeMeters: 0.8 };
 }
 
 export function createMarble(name: string, groundHex: string, veinHex: string): Material {

@@ -14,6 +14,9 @@ import {
 import { SOIL } from '../materials';
 import type { Material, PartTree, Point2, Transform } from '../types';
 
+/** The golden angle, by which successive leaves turn around a stem. */
+export const LEAF_DIVERGENCE_DEGREES = 137.5;
+
 export interface LeafOptions extends Transform {
   length: number;
   width: number;

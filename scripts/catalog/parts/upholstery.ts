@@ -99,15 +99,15 @@ export function createPillow(
   transform: Transform,
 ): PartTree {
   // Sine spacing puts more vertices near the seam, where the curvature is highest.
-  const samples = sampleInterval(-Math.PI / 2, Math.PI / 2, 17).map(Math.sin);
+  const samples = sampleInterval(-Math.PI / 2, Math.PI / 2, 21).map(Math.sin);
   const grids = [1, -1].map((side): Grid => ({
     rows: samples.map((v) =>
       samples.map((u) => {
-        const wrinkle = 1 + 0.22 * Math.max(u * u, v * v) * sampleNoise(u / 2, v / 2, [7, 7]);
+        const wrinkle = 1 + 0.34 * Math.max(u * u, v * v) * sampleNoise(u / 2, v / 2, [7, 7]);
         return new Vector3(
-          ((side * u * width) / 2) * (0.92 + 0.08 * v * v),
-          ((v * height) / 2) * (0.9 + 0.1 * u * u),
-          ((side * thickness) / 2) * wrinkle * ((1 - u * u) * (1 - v * v)) ** 0.45,
+          ((side * u * width) / 2) * (0.94 + 0.06 * v * v),
+          ((v * height) / 2) * (0.92 + 0.08 * u * u),
+          ((side * thickness) / 2) * wrinkle * ((1 - u * u) * (1 - v * v)) ** 0.52,
         );
       }),
     ),

@@ -14,13 +14,14 @@ const FIELD_OF_VIEW_DEGREES = 20;
 const AZIMUTH_DEGREES = 32;
 /** The camera distance, in diagonals of the model's bounds. */
 const DISTANCE_RATIO = 3;
-/** The fraction of the thumbnail that the longer side of the silhouette covers. */
-const FILL_RATIO = 0.82;
+/** Limits on the longer side and the diagonal of the silhouette, in thumbnail widths. */
+const MAX_SIDE_RATIO = 0.84;
+const MAX_DIAGONAL_RATIO = 1.06;
 
 /** Flat models are seen from higher up, so that their top face is legible. */
 function getElevationDegrees(size: Vector3): number {
   const heightRatio = size.y / Math.min(size.x, size.z);
-  return MathUtils.lerp(40, 17, Math.min(1, heightRatio) ** 0.6);
+  return MathUtils.lerp(48, 17, Math.min(1, heightRatio) ** 0.35);
 }
 
 /** Returns the bounds of the model's vertices in normalized device coordinates. */
@@ -37,7 +38,7 @@ function projectBounds(model: Object3D, camera: PerspectiveCamera): Box2 {
   return bounds;
 }
 
-/** A three-quarter view, cropped so that every model has the same margin. */
+/** A three-quarter view, cropped to the silhouette plus a margin. */
 export function createThumbnailCamera(model: Object3D): PerspectiveCamera {
   const bounds = new Box3().setFromObject(model);
   const size = bounds.getSize(new Vector3());
@@ -52,7 +53,11 @@ export function createThumbnailCamera(model: Object3D): PerspectiveCamera {
   camera.updateMatrixWorld();
 
   const silhouette = projectBounds(model, camera);
-  const cropSize = Math.max(...silhouette.getSize(new Vector2()).toArray()) / FILL_RATIO;
+  const extent = silhouette.getSize(new Vector2());
+  const cropSize = Math.max(
+    Math.max(extent.x, extent.y) / MAX_SIDE_RATIO,
+    extent.length() / MAX_DIAGONAL_RATIO,
+  );
   const { x, y } = silhouette.getCenter(new Vector2());
   camera.setViewOffset(2, 2, 1 + x - cropSize / 2, 1 - y - cropSize / 2, cropSize, cropSize);
   return camera;

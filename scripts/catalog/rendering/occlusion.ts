@@ -15,11 +15,13 @@ import {
 
 import type { Point2 } from '../types';
 
-export const KEY_LIGHT_DIRECTION = new Vector3(-0.42, 0.8, 0.55).normalize();
+export const KEY_LIGHT_DIRECTION = new Vector3(-0.48, 0.8, 0.45).normalize();
 
-const DOME_LIGHT_COUNT = 72;
-const KEY_LIGHT_COUNT = 40;
+const DOME_LIGHT_COUNT = 52;
+const KEY_LIGHT_COUNT = 32;
 const KEY_LIGHT_SPREAD = 0.3;
+const OVERHEAD_LIGHT_COUNT = 56;
+const OVERHEAD_LIGHT_MIN_Y = 0.5;
 const SHADOW_MAP_SIZE = 384;
 const NORMAL_BIAS_TEXELS = 1.5;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
@@ -104,20 +106,37 @@ function renderShadowMap(
   return { direction, worldToTexel, distances, texelSizeMeters };
 }
 
-/** Approximates a sky dome and one area light with many directional lights. */
-export function renderShadowMaps(renderer: WebGLRenderer, model: Object3D): ShadowMap[] {
-  const sphere = new Box3().setFromObject(model).getBoundingSphere(new Sphere());
+/** Approximates a sky dome and an area key light with many directional lights. */
+export function sampleStudioLights(): Vector3[] {
   const keyDirections = sampleDirections(KEY_LIGHT_COUNT, -1).map((offset) =>
     offset.multiplyScalar(KEY_LIGHT_SPREAD).add(KEY_LIGHT_DIRECTION).normalize(),
   );
-  return [...sampleDirections(DOME_LIGHT_COUNT, 0), ...keyDirections].map((direction) =>
-    renderShadowMap(renderer, model, sphere, direction),
-  );
+  return [...sampleDirections(DOME_LIGHT_COUNT, 0), ...keyDirections];
 }
 
-function isOccluded({ distances }: ShadowMap, { x, y, z }: Vector3): boolean {
-  const isInsideMap = x >= 0 && y >= 0 && x < SHADOW_MAP_SIZE && y < SHADOW_MAP_SIZE;
-  return isInsideMap && distances[Math.floor(y) * SHADOW_MAP_SIZE + Math.floor(x)] > z;
+/** Approximates an area light above the model, whose shadow stays close to the footprint. */
+export function sampleOverheadLights(): Vector3[] {
+  return sampleDirections(OVERHEAD_LIGHT_COUNT, OVERHEAD_LIGHT_MIN_Y);
+}
+
+export function renderShadowMaps(
+  renderer: WebGLRenderer,
+  model: Object3D,
+  directions: Vector3[],
+): ShadowMap[] {
+  const sphere = new Box3().setFromObject(model).getBoundingSphere(new Sphere());
+  return directions.map((direction) => renderShadowMap(renderer, model, sphere, direction));
+}
+
+/** Returns 0 for a lit point; otherwise a value that decays with the distance to the occluder. */
+function sampleShadowMap(
+  { distances }: ShadowMap,
+  { x, y, z }: Vector3,
+  falloffMeters: number,
+): number {
+  if (x < 0 || y < 0 || x >= SHADOW_MAP_SIZE || y >= SHADOW_MAP_SIZE) return 0;
+  const occluderDistance = distances[Math.floor(y) * SHADOW_MAP_SIZE + Math.floor(x)] - z;
+  return occluderDistance > 0 ? 1 / (1 + (occluderDistance / falloffMeters) ** 2) : 0;
 }
 
 /**
@@ -130,6 +149,7 @@ export function computeOcclusion(
   camera: Camera,
   shadowMaps: ShadowMap[],
   size: Point2,
+  falloffMeters = Infinity,
 ): Float32Array {
   const [width, height] = size;
   const positions = renderAttribute(renderer, receiver, camera, POSITION_MATERIAL, size);
@@ -153,7 +173,7 @@ export function computeOcclusion(
         .addScaledVector(normal, NORMAL_BIAS_TEXELS * shadowMap.texelSizeMeters)
         .applyMatrix4(shadowMap.worldToTexel);
       totalWeight += weight;
-      if (isOccluded(shadowMap, texel)) occludedWeight += weight;
+      occludedWeight += weight * sampleShadowMap(shadowMap, texel, falloffMeters);
     }
     // The added weight stands for floor bounce, which also lights faces that point down.
     return occludedWeight / (totalWeight + 0.5);

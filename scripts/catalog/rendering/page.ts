@@ -22,6 +22,8 @@ import {
   computeOcclusion,
   KEY_LIGHT_DIRECTION,
   renderShadowMaps,
+  sampleOverheadLights,
+  sampleStudioLights,
   type ShadowMap,
 } from './occlusion';
 
@@ -38,16 +40,18 @@ const WEBP_QUALITY = 0.88;
 const DISPLAY_GAMMA = 2.2;
 /** The fraction of light that a fully occluded surface loses. */
 const OCCLUSION_STRENGTH = 0.8;
-const GROUND_SHADOW_OPACITY = 0.5;
+const GROUND_SHADOW_OPACITY = 0.58;
+/** The occluder distance that halves the ground shadow, in diagonals of the model's bounds. */
+const GROUND_SHADOW_FALLOFF_RATIO = 0.38;
 /** The ground shadow fades to zero over this distance from the edges of the image. */
-const GROUND_SHADOW_FADE_PIXELS = 80;
+const GROUND_SHADOW_FADE_PIXELS = 60;
 
 const renderer = new WebGLRenderer({ alpha: true, antialias: true });
 renderer.toneMapping = NeutralToneMapping;
 const studioScene = createStudioScene();
 
 function createStudioScene(): Scene {
-  const keyLight = new DirectionalLight('#fff8ee', 1.5);
+  const keyLight = new DirectionalLight('#fffcf7', 1.45);
   keyLight.position.copy(KEY_LIGHT_DIRECTION);
   const scene = new Scene().add(keyLight);
   scene.environment = new PMREMGenerator(renderer).fromScene(
@@ -57,7 +61,7 @@ function createStudioScene(): Scene {
     100,
     { size: 128 },
   ).texture;
-  scene.environmentIntensity = 0.7;
+  scene.environmentIntensity = 0.66;
   return scene;
 }
 
@@ -73,10 +77,16 @@ async function loadModel(usdzBase64: string): Promise<Object3D> {
   const model = await new Promise<Object3D>((resolve, reject) => {
     new USDLoader().parse(bytes.buffer, '', resolve, reject);
   });
+  // The bounds of a skinned mesh depend on the world matrices of its bones.
+  model.updateMatrixWorld(true);
   model.traverse((object) => {
     if (object instanceof Mesh && object.material.map) object.material.map.anisotropy = 4;
   });
   return model;
+}
+
+function getModelSize(model: Object3D): Vector3 {
+  return new Box3().setFromObject(model).getSize(new Vector3());
 }
 
 function renderModel(
@@ -106,16 +116,19 @@ function getEdgeFade(coordinate: number): number {
   return MathUtils.smoothstep(edgeDistance, 6, GROUND_SHADOW_FADE_PIXELS);
 }
 
-function renderGroundShadow(camera: Camera, shadowMaps: ShadowMap[]): HTMLCanvasElement {
+function renderGroundShadow(model: Object3D, camera: Camera): HTMLCanvasElement {
+  const shadowMaps = renderShadowMaps(renderer, model, sampleOverheadLights());
   const size: Point2 = [THUMBNAIL_SIZE, THUMBNAIL_SIZE];
   const ground = new Mesh(new PlaneGeometry(20, 20).rotateX(-Math.PI / 2));
   const image = new ImageData(...size);
-  computeOcclusion(renderer, ground, camera, shadowMaps, size).forEach((occlusion, pixelIndex) => {
+  const falloffMeters = GROUND_SHADOW_FALLOFF_RATIO * getModelSize(model).length();
+  const occlusions = computeOcclusion(renderer, ground, camera, shadowMaps, size, falloffMeters);
+  occlusions.forEach((occlusion, pixelIndex) => {
     const fade =
       getEdgeFade(pixelIndex % THUMBNAIL_SIZE) *
       getEdgeFade(Math.floor(pixelIndex / THUMBNAIL_SIZE));
-    // The exponent suppresses the faint, long shadows of low lights.
-    image.data[pixelIndex * 4 + 3] = 255 * GROUND_SHADOW_OPACITY * fade * occlusion ** 1.3;
+    // The exponent suppresses the faint outer part of the penumbra.
+    image.data[pixelIndex * 4 + 3] = 255 * GROUND_SHADOW_OPACITY * fade * occlusion ** 1.15;
   });
   const context = createContext(size);
   context.putImageData(image, 0, 0);
@@ -127,14 +140,14 @@ function renderThumbnail(model: Object3D, shadowMaps: ShadowMap[]): string {
   const camera = createThumbnailCamera(model);
   const context = createContext(size);
   context.filter = 'blur(4px)';
-  context.drawImage(renderGroundShadow(camera, shadowMaps), 0, 0);
+  context.drawImage(renderGroundShadow(model, camera), 0, 0);
   context.filter = 'none';
   context.drawImage(renderModel(model, camera, shadowMaps, size), 0, 0, ...size);
   return context.canvas.toDataURL('image/webp', WEBP_QUALITY);
 }
 
 function renderTopView(model: Object3D, shadowMaps: ShadowMap[]): string {
-  const bounds = new Box3().setFromObject(model).getSize(new Vector3());
+  const bounds = getModelSize(model);
   const pixelsPerMeter = TOP_VIEW_SIZE / Math.max(bounds.x, bounds.z);
   const size: Point2 = [
     Math.round(bounds.x * pixelsPerMeter),
@@ -154,7 +167,7 @@ async function renderCatalogImages(
   usdzBase64: string,
 ): Promise<{ thumbnailUrl: string; topViewUrl: string }> {
   const model = await loadModel(usdzBase64);
-  const shadowMaps = renderShadowMaps(renderer, model);
+  const shadowMaps = renderShadowMaps(renderer, model, sampleStudioLights());
   return {
     thumbnailUrl: renderThumbnail(model, shadowMaps),
     topViewUrl: renderTopView(model, shadowMaps),

@@ -1,4 +1,10 @@
-import { createCylinder, createRod, createSphere, repeatAroundY } from '../../geometry';
+import {
+  createCylinder,
+  createRod,
+  createSphere,
+  repeatAroundY,
+  transformParts,
+} from '../../geometry';
 import { BRASS, WALNUT } from '../../materials';
 import { createLampshade } from '../../parts/lighting';
 import type { ModelDefinition, PartTree } from '../../types';
@@ -15,7 +21,7 @@ function createLeg(): PartTree {
 
 function createFloorLamp(): PartTree {
   return [
-    repeatAroundY(3, createLeg()),
+    transformParts({ rotation: [0, 45, 0] }, repeatAroundY(3, createLeg())),
     createSphere(BRASS, 0.014, { position: [0, 0.62, 0] }),
     createCylinder(BRASS, 0.052, 0.035, { position: [0, HUB_HEIGHT - 0.015, 0] }),
     createCylinder(BRASS, 0.01, 0.12, { position: [0, HUB_HEIGHT, 0] }),

@@ -4,13 +4,12 @@ import { createCurve, createTube, sampleInterval } from '../../geometry';
 import { BARK, CREAM_CERAMIC } from '../../materials';
 import { createVeinedLeaf } from '../../materials/foliage';
 import { hashIntegers } from '../../noise';
-import { createLeaf, createPlanter } from '../../parts/plants';
+import { createLeaf, createPlanter, LEAF_DIVERGENCE_DEGREES } from '../../parts/plants';
 import type { ModelDefinition, PartTree, Point3 } from '../../types';
 
-const MATURE_LEAF = createVeinedLeaf('MatureLeaf', '#33622f', '#a9bf68');
-const YOUNG_LEAF = createVeinedLeaf('YoungLeaf', '#4f8238', '#bfd07a');
+const MATURE_LEAF = createVeinedLeaf('MatureLeaf', '#436f3c', '#a9bf68');
+const YOUNG_LEAF = createVeinedLeaf('YoungLeaf', '#608c47', '#bfd07a');
 const LEAF_OUTLINE = [0, 0.56, 0.62, 0.8, 1, 0.88, 0];
-const LEAF_DIVERGENCE_DEGREES = 137.5;
 
 /** Leaves spiral up the branch from `startProgress`, and stand more upright toward its tip. */
 function createBranch(path: Point3[], leafCount: number, startProgress: number): PartTree {
@@ -20,13 +19,13 @@ function createBranch(path: Point3[], leafCount: number, startProgress: number):
     const length = 0.29 + 0.07 * variation - 0.08 * progress ** 3;
     return createLeaf(progress + 0.5 * variation > 0.9 ? YOUNG_LEAF : MATURE_LEAF, {
       length,
-      width: 0.66 * length,
+      width: 0.72 * length,
       outline: LEAF_OUTLINE,
       bend: 0.7 + 0.5 * variation,
       ripple: 0.011,
       position: curve.getPoint(MathUtils.lerp(startProgress, 1, progress)).toArray(),
       rotation: [
-        -18 - 45 * progress - 22 * variation,
+        -34 - 32 * progress - 26 * variation,
         index * LEAF_DIVERGENCE_DEGREES,
         40 * (hashIntegers(index) - 0.5),
       ],
