@@ -1,9 +1,8 @@
 import { Portal } from '@gorhom/portal';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
-  SlideInDown,
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
@@ -14,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/config/designTokens';
 import { usePalette } from '@/hooks/usePalette';
 
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { Typography } from './Typography';
@@ -41,17 +41,20 @@ function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const slideOffset = useSharedValue(useWindowDimensions().height);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: slideOffset.get() }] }));
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(DRAG_ACTIVATION_POINTS)
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => slideOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      dragOffset.set(withTiming(0));
+      slideOffset.set(withTiming(0));
       if (translationY > DISMISS_DISTANCE_POINTS) onClose();
     });
   const isTall = height === 'tall';
+
+  // An `entering` animation ends at the frame from mount, which is under an autofocused keyboard.
+  useEffect(() => slideOffset.set(withTiming(0, { duration: SLIDE_DURATION_MS })), [slideOffset]);
 
   return (
     <KeyboardAvoidingView
@@ -59,7 +62,6 @@ function SheetPanel({
       style={[styles.container, { paddingTop: insets.top + SPACING.xs }]}
     >
       <Animated.View
-        entering={SlideInDown.duration(SLIDE_DURATION_MS)}
         exiting={SlideOutDown.duration(SLIDE_DURATION_MS)}
         style={[styles.frame, isTall && styles.tallFrame]}
       >
@@ -67,7 +69,7 @@ function SheetPanel({
           style={[
             styles.panel,
             { backgroundColor: isTall ? palette.screen : palette.card },
-            dragStyle,
+            slideStyle,
           ]}
         >
           <GestureDetector gesture={dragGesture}>
@@ -89,13 +91,12 @@ function SheetPanel({
           {isTall ? (
             children
           ) : (
-            <ScrollView
+            <FormScrollView
               alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           )}
         </Animated.View>
       </Animated.View>
