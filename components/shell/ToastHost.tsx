@@ -41,7 +41,14 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   return (
     <View style={[styles.container, { top: insets.top + MIN_TOUCH_TARGET + SPACING.lg }]}>
-      <Animated.View role="status" entering={FadeInUp} exiting={FadeOut} style={styles.toast}>
+      <Animated.View
+        // An `entering` animation ends at the frame from mount, which fits only its own message.
+        key={toast.message}
+        role="status"
+        entering={FadeInUp}
+        exiting={FadeOut}
+        style={styles.toast}
+      >
         <Icon {...ICON_BY_TONE[toast.tone]} size={20} />
         <Typography variant="label" tone="onFill" style={styles.message}>
           {toast.message}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 const STAGGER_DELAY_MS = 50;
@@ -14,9 +14,16 @@ interface StaggeredFadeProps {
 
 export function StaggeredFade({ index, style, children }: StaggeredFadeProps): ReactElement {
   const entering = index < STAGGERED_ROW_COUNT ? FadeIn.delay(index * STAGGER_DELAY_MS) : undefined;
+  // An `entering` animation ends at the frame from mount, so the outer view takes any move.
   return (
-    <Animated.View entering={entering} style={style}>
-      {children}
-    </Animated.View>
+    <View collapsable={false} style={style}>
+      <Animated.View entering={entering} style={styles.content}>
+        {children}
+      </Animated.View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});
