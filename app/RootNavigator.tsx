@@ -25,12 +25,15 @@ export function RootNavigator(): ReactElement {
       screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="ArSession" component={ArSessionScreen} />
       <Stack.Screen name="FloorPlan" component={FloorPlanScreen} />
       <Stack.Screen name="ModelDetail" component={ModelDetailScreen} />
-      <Stack.Screen name="SplatViewer" getComponent={loadSplatViewerScreen} />
-      <Stack.Screen name="ObjectCapture" component={ObjectCaptureScreen} />
       <Stack.Screen name="CaptureViewer" component={CaptureViewerScreen} />
+      {/* A drag on these screens can start at the left edge, where iOS would take it as Back. */}
+      <Stack.Group screenOptions={{ gestureEnabled: false }}>
+        <Stack.Screen name="ArSession" component={ArSessionScreen} />
+        <Stack.Screen name="SplatViewer" getComponent={loadSplatViewerScreen} />
+        <Stack.Screen name="ObjectCapture" component={ObjectCaptureScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }
