@@ -39,19 +39,23 @@ export class FakeDocumentPicker implements DocumentPicker {
 
 export class FakeIncomingFiles implements IncomingFiles {
   private readonly emitter = createNanoEvents<{ file(file: ExternalFile): void }>();
-  private readonly launchFiles: ExternalFile[] = [];
+  private readonly launchFiles: SourceFile[] = [];
 
   constructor(private readonly fileStore: FakeFileStore) {}
 
   addListener(listener: (file: ExternalFile) => void): Unsubscribe {
-    this.launchFiles.splice(0).forEach((file) => listener(file));
-    return this.emitter.on('file', listener);
+    const unsubscribe = this.emitter.on('file', listener);
+    // A launch file is copied only now, because startup empties the temporary directory.
+    this.launchFiles.splice(0).forEach((sourceFile) => void this.openFile(sourceFile));
+    return unsubscribe;
   }
 
   /** "Open in Roomtack". Without a listener, the file counts as the one that launched the app. */
   async openFile(sourceFile: SourceFile): Promise<void> {
-    const file = await copySourceFile(this.fileStore, sourceFile);
-    if (this.emitter.events.file?.length) this.emitter.emit('file', file);
-    else this.launchFiles.push(file);
+    if (this.emitter.events.file?.length) {
+      this.emitter.emit('file', await copySourceFile(this.fileStore, sourceFile));
+    } else {
+      this.launchFiles.push(sourceFile);
+    }
   }
 }
