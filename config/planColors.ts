@@ -3,9 +3,9 @@ import { DARK_PALETTE, LIGHT_PALETTE } from './designTokens';
 export const LIGHT_PLAN_COLORS = {
   background: LIGHT_PALETTE.card,
   grid: 'rgba(100, 116, 139, 0.16)',
-  floor: '#F8F3EA',
-  floorOutline: '#B8AD9A',
-  raisedPlane: '#E9E1D2',
+  floor: '#EAE7E2',
+  floorOutline: '#A39B8E',
+  raisedPlane: '#DAD5CC',
   wall: '#1E293B',
   dimensionLine: '#94A3B8',
   text: LIGHT_PALETTE.secondaryText,
@@ -14,6 +14,7 @@ export const LIGHT_PLAN_COLORS = {
   badge: LIGHT_PALETTE.accentFill,
   badgeText: LIGHT_PALETTE.onFill,
   conflict: LIGHT_PALETTE.warning.icon,
+  conflictText: LIGHT_PALETTE.text,
 };
 
 export type PlanColors = typeof LIGHT_PLAN_COLORS;
@@ -33,4 +34,5 @@ export const DARK_PLAN_COLORS: PlanColors = {
   badge: DARK_PALETTE.accentFill,
   badgeText: DARK_PALETTE.onFill,
   conflict: DARK_PALETTE.warning.icon,
+  conflictText: DARK_PALETTE.screen,
 };

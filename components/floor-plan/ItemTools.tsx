@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { ToolRow } from '@/components/ar/ControlPanel';
 import { MoveButtons } from '@/components/ar/MoveButtons';
 import { ToolButton } from '@/components/ui/ToolButton';
+import { SPACING } from '@/config/designTokens';
 import { ROTATION_STEP_RADIANS } from '@/config/editing';
 import { useFloorPlan, useFootprints } from '@/hooks/floor-plan/useFloorPlan';
 import type { Footprint } from '@/services/planning/footprints';
@@ -64,7 +65,7 @@ export function ItemTools(props: ItemToolsProps & { onOpenSteps(): void }): Reac
   }
 
   return (
-    <ToolRow>
+    <View style={styles.toolRow}>
       <ToolButton
         icon="move"
         label="Nudge"
@@ -83,6 +84,7 @@ export function ItemTools(props: ItemToolsProps & { onOpenSteps(): void }): Reac
         label="Duplicate"
         disabled={model === undefined}
         onPress={duplicateSelection}
+        style={styles.wideButton}
       />
       <ToolButton
         icon={item.isLocked ? 'lock-closed' : 'lock-open-outline'}
@@ -95,6 +97,12 @@ export function ItemTools(props: ItemToolsProps & { onOpenSteps(): void }): Reac
         isDestructive
         onPress={() => deleteItem(item.id)}
       />
-    </ToolRow>
+    </View>
   );
 }
+
+// Six tools fit a 320-point screen only by using some of the card's padding.
+const styles = StyleSheet.create({
+  toolRow: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
+  wideButton: { minWidth: 58 },
+});

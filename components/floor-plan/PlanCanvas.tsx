@@ -8,6 +8,7 @@ import { useCanvasState, useFloorPlan } from '@/hooks/floor-plan/useFloorPlan';
 import { usePlanGesture } from '@/hooks/floor-plan/usePlanGesture';
 
 import { CanvasControls } from './CanvasControls';
+import { EmptyPlanHint } from './EmptyPlanHint';
 import { PlanDrawing } from './PlanDrawing';
 import { ToolOverlay } from './ToolOverlay';
 
@@ -37,6 +38,7 @@ export function PlanCanvas({ onAddItem }: { onAddItem(): void }): ReactElement {
         {isLaidOut && <PlanDrawing />}
         <ToolOverlay />
       </GestureSurface>
+      <EmptyPlanHint />
       {isLaidOut && <CanvasControls onAddItem={onAddItem} />}
     </Panel>
   );

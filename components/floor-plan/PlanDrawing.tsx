@@ -1,14 +1,14 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
 import {
   useCanvasState,
+  useConflictingFootprints,
   useDrawingOptions,
   useFloorPlan,
   useFootprints,
 } from '@/hooks/floor-plan/useFloorPlan';
-import { findConflictingFootprints } from '@/services/planning/collisions';
 import { drawConflictTint, drawItem, drawItemLabel } from '@/services/planning/drawing/drawItems';
 import { drawRoom } from '@/services/planning/drawing/drawRoom';
 import type { DrawingOptions } from '@/services/planning/drawing/shapes';
@@ -41,10 +41,9 @@ const RenderedPlan = memo(function RenderedPlan(props: { viewport: Viewport }): 
   const options = useDrawingOptions(props.viewport);
   const footprints = useFootprints();
   const draggedItemId = useCanvasState((canvas) => canvas.draggedItem?.id);
-  const conflictingFootprints = useMemo(() => {
-    const stationaryFootprints = footprints.filter(({ item }) => item.id !== draggedItemId);
-    return findConflictingFootprints(stationaryFootprints, room.walls);
-  }, [footprints, draggedItemId, room]);
+  const tintedFootprints = useConflictingFootprints().filter(
+    ({ item }) => item.id !== draggedItemId,
+  );
   const width = props.viewport.width + 2 * OVERSCAN_POINTS;
   const height = props.viewport.height + 2 * OVERSCAN_POINTS;
   const viewBox = getViewBox({ ...props.viewport, width, height });
@@ -60,7 +59,7 @@ const RenderedPlan = memo(function RenderedPlan(props: { viewport: Viewport }): 
           isDragged={footprint.item.id === draggedItemId}
         />
       ))}
-      <ShapeList shapes={conflictingFootprints.map((each) => drawConflictTint(each, options))} />
+      <ShapeList shapes={tintedFootprints.flatMap((each) => drawConflictTint(each, options))} />
       <ShapeList shapes={footprints.flatMap((each) => drawItemLabel(each, options))} />
     </Svg>
   );

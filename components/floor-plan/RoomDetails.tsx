@@ -6,9 +6,12 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider } from '@/components/ui/Divider';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/config/designTokens';
-import { useFloorPlan, useFootprints } from '@/hooks/floor-plan/useFloorPlan';
+import {
+  useConflictingFootprints,
+  useFloorPlan,
+  useFootprints,
+} from '@/hooks/floor-plan/useFloorPlan';
 import { useSettings } from '@/hooks/useStoredData';
-import { findConflictingFootprints } from '@/services/planning/collisions';
 import { getScanBounds } from '@/services/planning/planBounds';
 import { describeScan } from '@/services/planning/room';
 import { formatCount } from '@/utils/formatting';
@@ -41,7 +44,7 @@ function NoItemsSummary({ onAddItem }: { onAddItem(): void }): ReactElement {
           No items yet
         </Typography>
         <Typography variant="footnote" tone="secondaryText">
-          What you add here appears in AR too.
+          Pick your first one.
         </Typography>
       </View>
       <ActionButton label="Add furniture" isCompact onPress={() => onAddItem()} />
@@ -55,9 +58,9 @@ function describeConflicts(conflictCount: number): string {
 }
 
 function ItemsSummary(): ReactElement {
-  const { room, layoutStore, view } = useFloorPlan();
+  const { layoutStore, view } = useFloorPlan();
   const footprints = useFootprints();
-  const conflictingFootprints = findConflictingFootprints(footprints, room.walls);
+  const conflictingFootprints = useConflictingFootprints();
   const conflictCount = conflictingFootprints.length;
   const [isListOpen, setIsListOpen] = useState(false);
 

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useShallow } from 'zustand/shallow';
@@ -42,7 +42,9 @@ function SelectionOverlay(props: OverlayProps & { footprint: Footprint }): React
   const { viewport, footprint } = props;
   const options = useDrawingOptions(viewport);
   const isDragging = useCanvasState((canvas) => canvas.draggedItem !== null);
-  const fit = checkFit(footprint, useFootprints(), useFloorPlan().room.walls);
+  const footprints = useFootprints();
+  const { walls } = useFloorPlan().room;
+  const fit = useMemo(() => checkFit(footprint, footprints, walls), [footprint, footprints, walls]);
   return (
     <OverlayLayer viewport={viewport}>
       {isDragging && (

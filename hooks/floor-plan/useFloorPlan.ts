@@ -5,6 +5,7 @@ import { DARK_PLAN_COLORS, LIGHT_PLAN_COLORS } from '@/config/planColors';
 import { FloorPlanContext } from '@/contexts/FloorPlanContext';
 import { usePalette } from '@/hooks/usePalette';
 import { useModels, useSettings } from '@/hooks/useStoredData';
+import { findConflictingFootprints } from '@/services/planning/collisions';
 import type { DrawingOptions } from '@/services/planning/drawing/shapes';
 import { type Footprint, getFootprint, getFootprints } from '@/services/planning/footprints';
 import type { Projection } from '@/services/planning/viewport';
@@ -31,6 +32,13 @@ export function useFootprints(): Footprint[] {
   const items = usePlanLayout((layout) => layout.items);
   const models = useModels();
   return useMemo(() => getFootprints(items, models), [items, models]);
+}
+
+/** As of the last committed edit. */
+export function useConflictingFootprints(): Footprint[] {
+  const { walls } = useFloorPlan().room;
+  const footprints = useFootprints();
+  return useMemo(() => findConflictingFootprints(footprints, walls), [footprints, walls]);
 }
 
 /** Follows a drag. */

@@ -11,13 +11,9 @@ const MAX_TOLERANCE_RATIO = 0.25;
 /** A detected wall can be several centimeters from the real one. */
 const WALL_TOLERANCE_METERS = 0.05;
 
-export function getBoundingRadius({ width, depth }: Footprint): number {
-  return Math.hypot(width, depth) / 2;
-}
-
 export function areBoundingCirclesIntersecting(first: Footprint, second: Footprint): boolean {
   const centerDistance = getLength([first.center, second.center]);
-  return centerDistance <= getBoundingRadius(first) + getBoundingRadius(second);
+  return centerDistance <= first.boundingRadius + second.boundingRadius;
 }
 
 /** False for a rug, and for a missing model, whose size is unknown. */
@@ -65,19 +61,29 @@ export function areOverlapping(first: Footprint, second: Footprint): boolean {
 export function isCrossingWall(footprint: Footprint, wall: Segment): boolean {
   const { model, center, colliders } = footprint;
   const centerDistance = getLength([center, findClosestPoint(center, wall)]);
-  if (!model || centerDistance > getBoundingRadius(footprint)) return false;
+  if (!model || centerDistance > footprint.boundingRadius) return false;
   return colliders.some(({ outline }) => getPenetration(outline, wall) > WALL_TOLERANCE_METERS);
 }
 
 /** The items that overlap another item or cross a wall, in their original order. */
 export function findConflictingFootprints(footprints: Footprint[], walls: Segment[]): Footprint[] {
   const overlapping = new Set<Footprint>();
-  footprints.forEach((footprint, index) => {
-    for (const other of footprints.slice(0, index)) {
+  // Sweeps along X, so that each item is compared only with those whose X range reaches its own.
+  const getMinX = ({ center, boundingRadius }: Footprint): number => center[0] - boundingRadius;
+  let candidates: Footprint[] = [];
+  for (const footprint of [...footprints].sort(
+    (first, second) => getMinX(first) - getMinX(second),
+  )) {
+    const minX = getMinX(footprint);
+    candidates = candidates.filter(
+      ({ center, boundingRadius }) => center[0] + boundingRadius >= minX,
+    );
+    for (const other of candidates) {
       if (overlapping.has(footprint) && overlapping.has(other)) continue;
       if (areOverlapping(footprint, other)) overlapping.add(footprint).add(other);
     }
-  });
+    candidates.push(footprint);
+  }
   return footprints.filter(
     (footprint) =>
       overlapping.has(footprint) || walls.some((wall) => isCrossingWall(footprint, wall)),

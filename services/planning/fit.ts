@@ -9,7 +9,6 @@ import {
   areAtSameHeight,
   areOverlapping,
   findStackedColliders,
-  getBoundingRadius,
   isCrossingWall,
   isObstacle,
 } from './collisions';
@@ -64,7 +63,7 @@ function findClearance(target: Footprint, others: Footprint[], walls: Segment[])
   // The gap between bounding circles is a lower bound, which spares most of the exact tests.
   const candidates = others
     .map((neighbour) => {
-      const radiusSum = getBoundingRadius(target) + getBoundingRadius(neighbour);
+      const radiusSum = target.boundingRadius + neighbour.boundingRadius;
       return { neighbour, lowerBound: getLength([target.center, neighbour.center]) - radiusSum };
     })
     .sort((first, second) => first.lowerBound - second.lowerBound);

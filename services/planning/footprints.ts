@@ -40,6 +40,8 @@ export interface Footprint extends OrientedRectangle {
   /** Undefined if the model's record is missing. */
   model: Model | undefined;
   name: string;
+  /** From the centre to a corner. */
+  boundingRadius: number;
   heightRange: Interval;
   /** True for a rug, or anything else that furniture can stand on without being raised. */
   isFlat: boolean;
@@ -92,6 +94,7 @@ export function createFootprint(item: PlacedItem, model: Model | undefined): Foo
     item,
     model,
     name: model?.name ?? 'Missing model',
+    boundingRadius: Math.hypot(width, depth) / 2,
     heightRange,
     isFlat: height <= MAX_FLAT_HEIGHT_RATIO * Math.min(width, depth),
     colliders: getCollisionShape(model).map((part) => createCollider(part, bounds, heightRange)),

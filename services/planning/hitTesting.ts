@@ -9,7 +9,6 @@ import {
 } from '@/utils/planPoints';
 import { containsPoint, findGap, getEdges } from '@/utils/polygons';
 
-import { getBoundingRadius } from './collisions';
 import { type Footprint, sortByDrawingOrder } from './footprints';
 import type { Room } from './room';
 import type { Projection } from './viewport';
@@ -24,7 +23,7 @@ function getNearbyFootprints(
   tolerance: number,
 ): Footprint[] {
   return footprints.filter(
-    (footprint) => getLength([point, footprint.center]) <= getBoundingRadius(footprint) + tolerance,
+    (footprint) => getLength([point, footprint.center]) <= footprint.boundingRadius + tolerance,
   );
 }
 

@@ -12,7 +12,7 @@ import type { Footprint } from './footprints';
 import type { Room } from './room';
 
 const QUARTER_TURN_RADIANS = Math.PI / 2;
-/** Segments within this angle of parallel or perpendicular share their axes. */
+/** A segment's support for a pair of axes falls to zero at this angle from them. */
 const AXIS_TOLERANCE_RADIANS = Math.PI / 36;
 
 /** Subtracts whole quarter turns. The result is from -π/4 to π/4. */
@@ -22,25 +22,26 @@ function reduceToQuarterTurn(yaw: number): number {
 
 /** The axes that the greatest length of segments shares. A mean would let one slanted wall skew them. */
 function findDominantYaw(segments: Segment[]): number | undefined {
-  const lines = segments
-    .map((segment) => ({ yaw: getSegmentYaw(segment), length: getLength(segment) }))
-    .sort((first, second) => second.length - first.length);
+  const lines = segments.map((segment) => ({
+    yaw: getSegmentYaw(segment),
+    length: getLength(segment),
+  }));
+  const getWeight = (angle: number): number =>
+    Math.max(0, 1 - Math.abs(reduceToQuarterTurn(angle)) / AXIS_TOLERANCE_RADIANS);
   const getSharedLength = (yaw: number): number =>
-    lines
-      .filter((line) => Math.abs(reduceToQuarterTurn(line.yaw - yaw)) <= AXIS_TOLERANCE_RADIANS)
-      .reduce((sum, { length }) => sum + length, 0);
+    lines.reduce((sum, line) => sum + line.length * getWeight(line.yaw - yaw), 0);
   const dominantLine = findMinimum(lines, ({ yaw }) => -getSharedLength(yaw));
   return dominantLine && reduceToQuarterTurn(dominantLine.yaw);
 }
 
-/** The yaw of the plan's horizontal axis: from the walls, or else the floor, or else the items. */
-export function findPlanYaw(room: Room, footprints: Footprint[]): number {
-  return (
-    findDominantYaw(room.walls) ??
-    findDominantYaw(room.floorPlanes.flatMap(({ outline }) => getEdges(outline))) ??
-    findDominantYaw(footprints.map((footprint) => getEdges(getCorners(footprint))[0])) ??
-    0
-  );
+/**
+ * The yaw of the plan's horizontal axis. Without walls, the floor outline and the items decide
+ * together, because a floor's edges may only mark where the scan stopped.
+ */
+export function findPlanYaw({ walls, floorPlanes }: Room, footprints: Footprint[]): number {
+  const floorEdges = floorPlanes.flatMap(({ outline }) => getEdges(outline));
+  const backEdges = footprints.map((footprint) => getEdges(getCorners(footprint))[0]);
+  return findDominantYaw(walls) ?? findDominantYaw([...floorEdges, ...backEdges]) ?? 0;
 }
 
 function getScannedPoints({ walls, floorPlanes, raisedPlanes }: Room): PlanPoint[] {

@@ -57,9 +57,13 @@ export function createRoom(surfaces: Surface[], items: PlacedItem[]): Room {
   };
 }
 
+export function hasOutlines({ floorPlanes, raisedPlanes, walls }: Room): boolean {
+  return floorPlanes.length + raisedPlanes.length + walls.length > 0;
+}
+
 /** The note that accompanies the drawing. */
-export function describeScan({ floorPlanes, raisedPlanes, walls }: Room): string {
-  return floorPlanes.length + raisedPlanes.length + walls.length > 0
+export function describeScan(room: Room): string {
+  return hasOutlines(room)
     ? 'Outlines show only what was scanned.'
     : 'No walls or floor were scanned. Update this Space in AR to add them.';
 }

@@ -14,6 +14,8 @@ export interface CanvasState {
   viewport: Viewport;
   /** The viewport that the drawing was rendered for. A gesture only transforms that drawing. */
   renderedViewport: Viewport;
+  /** The same object as `viewport` until the user pans or zooms away from the whole plan. */
+  fittedViewport: Viewport;
   /** The selected item during a move or a rotation, before the edit is committed. */
   draggedItem: PlacedItem | null;
   /** Up to two points in world space, or null while the Measure tool is off. */
@@ -44,6 +46,7 @@ export function createCanvasStore(planYaw: number): CanvasStore {
   return createStore<CanvasState>(() => ({
     viewport,
     renderedViewport: viewport,
+    fittedViewport: viewport,
     draggedItem: null,
     measurementPoints: null,
   }));

@@ -16,7 +16,7 @@ import type { PlanContext } from './canvasStore';
 
 /** Room for the dimension lines, and above and below them for the canvas's controls. */
 export const FIT_MARGIN: ScreenPoint = { x: 42, y: 88 };
-/** On a short canvas the controls overlap the dimension lines, so that the plan stays legible. */
+/** On a short canvas the controls sit beside the dimension labels, so that the plan stays legible. */
 const MAX_FIT_MARGIN_FRACTION = 0.2;
 
 export interface ViewportActions {
@@ -44,7 +44,8 @@ export function createViewportActions(context: PlanContext): ViewportActions {
   function fitPlanInto(width: number, height: number): void {
     const bounds = getPlanBounds(room, getFootprints(), planYaw);
     const margin = { ...FIT_MARGIN, y: Math.min(FIT_MARGIN.y, height * MAX_FIT_MARGIN_FRACTION) };
-    renderViewport(fitViewport({ yaw: planYaw, width, height }, bounds, margin));
+    const viewport = fitViewport({ yaw: planYaw, width, height }, bounds, margin);
+    canvasStore.setState({ viewport, renderedViewport: viewport, fittedViewport: viewport });
   }
 
   return {

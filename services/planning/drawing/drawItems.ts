@@ -75,8 +75,12 @@ export function drawItemLabel(footprint: Footprint, options: DrawingOptions): Sh
   return drawBadge(label, labelCenter, colors.background, colors.text);
 }
 
-export function drawConflictTint(footprint: Footprint, options: DrawingOptions): Shape {
-  const { conflict } = options.colors;
-  const style = { fill: conflict, fillOpacity: 0.3, stroke: conflict, strokeWidth: 1.5 };
-  return drawBounds(footprint, options, style);
+/** The badge keeps the warning visible on furniture of the tint's own colour. */
+export function drawConflictTint(footprint: Footprint, options: DrawingOptions): Shape[] {
+  const { conflict, conflictText } = options.colors;
+  const style = { fill: conflict, fillOpacity: 0.35, stroke: conflict, strokeWidth: 2 };
+  return [
+    drawBounds(footprint, options, style),
+    ...drawBadge('!', projectPoint(footprint.center, options), conflict, conflictText),
+  ];
 }

@@ -74,7 +74,9 @@ export function drawSelection(footprint: Footprint, fit: Fit, options: DrawingOp
 
 export function drawConflicts(footprint: Footprint, fit: Fit, options: DrawingOptions): Shape[] {
   if (!hasConflict(fit)) return [];
-  return [...fit.overlappedFootprints, footprint].map((each) => drawConflictTint(each, options));
+  return [...fit.overlappedFootprints, footprint].flatMap((each) =>
+    drawConflictTint(each, options),
+  );
 }
 
 /** `line` is in world space. The label sits beside the line, clear of a finger on either end. */
