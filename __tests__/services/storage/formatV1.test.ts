@@ -1,8 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 // Installed apps hold data in this format. A format change adds a fixture and keeps this one.
 import storedValues from '@/__tests__/fixtures/format-v1/values.json';
+import { installFormatV1Fixture } from '@/__tests__/support/formatV1';
 import {
   createTestPlatform,
   getReferencedUris,
@@ -12,24 +10,11 @@ import {
   type TestServices,
 } from '@/__tests__/support/storage';
 
-const DATA_DIRECTORY = path.join(__dirname, '../../fixtures/format-v1/data');
-
 let services: TestServices;
 
 beforeEach(async () => {
   const platform = createTestPlatform();
-  for (const [key, value] of Object.entries(storedValues)) {
-    await platform.keyValueStore.setItem(key, JSON.stringify(value));
-  }
-  for (const kindName of readdirSync(DATA_DIRECTORY)) {
-    for (const fileName of readdirSync(path.join(DATA_DIRECTORY, kindName))) {
-      const bytes = readFileSync(path.join(DATA_DIRECTORY, kindName, fileName));
-      await platform.fileStore.writeFile(
-        platform.fileStore.getUri(`${kindName}/${fileName}`),
-        bytes,
-      );
-    }
-  }
+  await installFormatV1Fixture(platform);
   services = await startServices(platform);
 });
 

@@ -1,0 +1,27 @@
+import { createCatalogFootprint } from '@/__tests__/support/planning';
+import { COLLISION_SHAPE_BY_NAME } from '@/data/collisionShapes';
+import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
+import { sortByDrawingOrder } from '@/services/planning/footprints';
+
+it('has a built-in model for each named collision shape', () => {
+  expect(FURNITURE_CATALOG.map(({ name }) => name)).toEqual(
+    expect.arrayContaining(Object.keys(COLLISION_SHAPE_BY_NAME)),
+  );
+});
+
+it('treats exactly the rugs of the catalog as flat', () => {
+  const flatEntries = FURNITURE_CATALOG.filter(({ name }) => createCatalogFootprint(name).isFlat);
+
+  expect(flatEntries).toEqual(FURNITURE_CATALOG.filter(({ category }) => category === 'rugs'));
+});
+
+it('draws a rug under a chair, the chair under a table, and a lamp on top', () => {
+  const footprints = [
+    createCatalogFootprint('Table lamp', { heightOffset: 0.75 }),
+    createCatalogFootprint('Dining table'),
+    createCatalogFootprint('Dining chair'),
+    createCatalogFootprint('Wool rug'),
+  ];
+
+  expect(sortByDrawingOrder(footprints)).toEqual([...footprints].reverse());
+});
