@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { useArSession, useLayoutState, useSessionState } from '@/hooks/ar/useArSession';
+import { useArSession, useSessionState } from '@/hooks/ar/useArSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -14,6 +14,7 @@ import type { UserMessage } from '@/utils/errorMessages';
 import { ControlPanel, PanelHeader } from './ControlPanel';
 import { MESSAGE_BY_FAILURE_REASON } from './failureMessages';
 import { TILE_SIZE } from './ModelTile';
+import { RestartButton } from './RestartButton';
 
 function NoticePanel({
   icon,
@@ -36,17 +37,12 @@ function NoticePanel({
 
 /** The ways to go on without the lost tracking. None of them discards an item. */
 function RestartOptions({ isPrimary }: { isPrimary: boolean }): ReactElement {
-  const { restartWithAlignment, openWithoutRestoring } = useArSession().tracking;
+  const { openWithoutRestoring } = useArSession().tracking;
   const navigation = useRootNavigation();
-  const hasItems = useLayoutState((layout) => layout.items.length > 0);
   const isOpening = useSessionState((state) => state.anchoring === 'awaitingWorldMap');
   return (
     <>
-      <ActionButton
-        label={hasItems ? 'Place layout by hand' : 'Scan the room again'}
-        variant={isPrimary ? 'primary' : 'secondary'}
-        onPress={restartWithAlignment}
-      />
+      <RestartButton variant={isPrimary ? 'primary' : 'secondary'} />
       {isOpening && (
         <ActionButton
           label="Open without restoring"

@@ -23,7 +23,7 @@ function ScanRing({ isReady }: { isReady: boolean }): ReactElement {
   const fraction = useSessionState((state) => FRACTION_BY_STATUS[state.mappingStatus]);
   const color = CAMERA_PALETTE[isReady ? 'success' : 'warning'].icon;
   return (
-    <Svg width={24} height={24} strokeLinecap="round" strokeLinejoin="round">
+    <Svg width={24} height={24} strokeLinecap="round" strokeLinejoin="round" style={styles.ring}>
       <Circle {...RING} stroke={CAMERA_PALETTE.divider} />
       <Circle
         {...RING}
@@ -70,5 +70,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     backgroundColor: CAMERA_PALETTE.card,
   },
+  ring: { flexShrink: 0 },
   text: { flexShrink: 1 },
 });

@@ -7,10 +7,13 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { ADVICE_BY_PROBLEM, type TrackingProblem } from '@/services/ar/trackingAdvice';
 import { formatCount } from '@/utils/formatting';
 
+import { RestartButton } from './RestartButton';
+
 const ICON_BY_PROBLEM: Record<TrackingProblem, IconName> = {
   tooDark: 'bulb',
   tooFast: 'speedometer',
   tooPlain: 'scan',
+  positionLost: 'locate',
 };
 
 export function TrackingNotice(): ReactElement | null {
@@ -18,7 +21,12 @@ export function TrackingNotice(): ReactElement | null {
   useAnnouncement(problem && ADVICE_BY_PROBLEM[problem].title);
   if (!problem) return null;
   const { title, detail } = ADVICE_BY_PROBLEM[problem];
-  return <Banner icon={ICON_BY_PROBLEM[problem]} hue="warning" title={title} message={detail} />;
+  return (
+    <>
+      <Banner icon={ICON_BY_PROBLEM[problem]} hue="warning" title={title} message={detail} />
+      {problem === 'positionLost' && <RestartButton variant="card" isCompact />}
+    </>
+  );
 }
 
 export function UnrestoredItemsNotice(): ReactElement | null {

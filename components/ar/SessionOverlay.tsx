@@ -37,6 +37,7 @@ function TopNotices(): ReactElement | null {
   return (
     <View style={[styles.column, hasToast && styles.invisible]}>
       <TrackingNotice />
+      <UnrestoredItemsNotice />
       {hasSelection && isSelectTool && <GestureHint />}
     </View>
   );
@@ -51,8 +52,7 @@ function PhasePanel(): ReactElement | null {
   if (failureReason) return <FailurePanel reason={failureReason} />;
   if (isInterrupted) return <InterruptionPanel />;
   if (phase === 'relocalizing') return hasTimedOut ? <TimeoutPanel /> : <RelocalizePanel />;
-  if (phase === 'aligning') return <AlignmentPanel />;
-  return phase === 'editing' ? <UnrestoredItemsNotice /> : null;
+  return phase === 'aligning' ? <AlignmentPanel /> : null;
 }
 
 /** Everything that is drawn over the camera. Touches between the controls reach the scene. */
@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
-  invisible: { opacity: 0 },
+  invisible: { opacity: 0, pointerEvents: 'none' },
   bottomColumn: { flex: 1, justifyContent: 'flex-end' },
 });

@@ -46,7 +46,7 @@ test('long names and a missing model file', async ({ page }) => {
   await leaveArSession(page);
   await page.evaluate(async () => {
     const { fileStore } = window.preview.services;
-    for (const { path } of await fileStore.listFiles('models')) await fileStore.deleteFile(path);
+    for (const { path } of await fileStore.listFiles('model')) await fileStore.deleteFile(path);
   });
   await openSpace(page, spaceName);
   await captureScreen(page, 'ar-unrestored-items');
@@ -100,6 +100,8 @@ test('relocalization and recovery', async ({ page }) => {
   await getButton(page, 'Place layout here').waitFor();
   await captureScreen(page, 'ar-align');
   await getButton(page, 'Place layout here').click();
+  await setScenario(page, { tracking: 'lost' });
+  await captureScreen(page, 'ar-position-lost');
   await setScenario(page, { session: 'interrupted' });
   await captureScreen(page, 'ar-interrupted');
   await setScenario(page, { session: 'running', tracking: 'fast' });

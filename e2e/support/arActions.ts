@@ -60,6 +60,7 @@ export async function saveSpace(page: Page, name: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await getButton(page, /^Save (Space|as new)$/).click();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 export async function updateSpace(page: Page): Promise<void> {

@@ -2,7 +2,7 @@ import type { ItemPoses } from '@/types/arEngine';
 import type { AppServices } from '@/types/services/appServices';
 import type { PlacedItem, StagedScan } from '@/types/space';
 
-/** Sharp on a full-width card, at about 150 KB. */
+/** Enough for a full-width card. */
 const THUMBNAIL_MAX_DIMENSION_PIXELS = 1600;
 
 export type ScanServices = Pick<AppServices, 'arEngine' | 'fileStore'>;
@@ -30,15 +30,18 @@ export async function stageScan(
   const worldMapUri = fileStore.createTemporaryUri('worldmap');
   const thumbnailUri = fileStore.createTemporaryUri('jpg');
   const itemIds = items.map((item) => item.id);
+  // All three start in this tick, so the map has the anchors as they are in `items`, even if the
+  // user moves an item while the files are being written.
+  const requests = [
+    arEngine.getWorldMap(worldMapUri, itemIds),
+    arEngine.getSurfaces(),
+    arEngine.capturePhoto(thumbnailUri, { maxDimensionPixels: THUMBNAIL_MAX_DIMENSION_PIXELS }),
+  ] as const;
   try {
-    // The photo comes first, because the camera moves while a large map is written.
-    await arEngine.capturePhoto(thumbnailUri, {
-      maxDimensionPixels: THUMBNAIL_MAX_DIMENSION_PIXELS,
-    });
-    const anchorPoses = await arEngine.getWorldMap(worldMapUri, itemIds);
-    const surfaces = await arEngine.getSurfaces();
+    const [anchorPoses, surfaces] = await Promise.all(requests);
     return { scan: { worldMapUri, thumbnailUri, surfaces }, anchorPoses };
   } catch (error) {
+    await Promise.allSettled(requests);
     await deleteStagedScan(services, { worldMapUri, thumbnailUri });
     throw error;
   }

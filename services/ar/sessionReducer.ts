@@ -70,8 +70,13 @@ export function reduceSession(status: SessionStatus, event: SessionEvent): Sessi
     }
     case 'mappingChanged':
       return { ...status, mappingStatus: event.status };
-    case 'trackingChanged':
-      return { ...status, trackingProblem: getTrackingProblem(event.status) };
+    case 'trackingChanged': {
+      // ARKit also relocalizes without an interruption, such as after the camera was covered.
+      const isLayoutShown = status.phase === 'editing' || status.phase === 'aligning';
+      const isPositionLost = isLayoutShown && event.status.state === 'relocalizing';
+      const trackingProblem = isPositionLost ? 'positionLost' : getTrackingProblem(event.status);
+      return { ...status, trackingProblem };
+    }
     case 'runFailed':
       return { ...status, phase: 'failed', isInterrupted: false, failureReason: event.reason };
     case 'runStopped':
@@ -79,6 +84,7 @@ export function reduceSession(status: SessionStatus, event: SessionEvent): Sessi
   }
 }
 
-export function canSaveWorldMap({ phase, mappingStatus }: SessionStatus): boolean {
-  return phase === 'editing' && (mappingStatus === 'mapped' || mappingStatus === 'extending');
+export function canSaveWorldMap(status: SessionStatus): boolean {
+  const isMapped = status.mappingStatus === 'mapped' || status.mappingStatus === 'extending';
+  return isMapped && status.phase === 'editing' && status.trackingProblem !== 'positionLost';
 }

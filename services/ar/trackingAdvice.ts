@@ -4,12 +4,16 @@ import type { UserMessage } from '@/utils/errorMessages';
 /** A well-lit room is 1000. Below this, ARKit finds few features. */
 const DARK_ROOM_LUMENS = 250;
 
-export type TrackingProblem = 'tooDark' | 'tooFast' | 'tooPlain';
+export type TrackingProblem = 'tooDark' | 'tooFast' | 'tooPlain' | 'positionLost';
 
 export const ADVICE_BY_PROBLEM: Record<TrackingProblem, UserMessage> = {
   tooDark: { title: 'Turn on more light', detail: "It's too dark to see the room." },
   tooFast: { title: 'Move more slowly', detail: "The camera can't keep up." },
   tooPlain: { title: 'Point at more detail', detail: 'Aim at a rug, a corner or some furniture.' },
+  positionLost: {
+    title: 'Point back at where you were',
+    detail: 'Your items return once the room is recognized.',
+  },
 };
 
 export function getTrackingProblem(status: TrackingStatus): TrackingProblem | null {

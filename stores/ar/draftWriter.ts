@@ -8,7 +8,7 @@ import type { Unsubscribe } from '@/types/subscription';
 
 import { hasUnsavedWork, type SessionContext } from './sessionStore';
 
-/** A world map is up to 30 MB, so most draft writes keep the previous one. */
+/** A world map takes megabytes, so most draft writes keep the previous one. */
 export const DRAFT_SCAN_INTERVAL_MS = 60_000;
 
 /** Keeps a draft stored exactly while the session has unsaved work. */

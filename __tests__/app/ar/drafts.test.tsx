@@ -41,6 +41,23 @@ it('relocalizes a draft, including the edits made after its world map', async ()
   expect(getPosesInRoom(services.arEngine)).toEqual(expectedPoses.map(matchNumbers));
 });
 
+it('keeps the pose of an item that moves while the thumbnail is being captured', async () => {
+  const services = await renderSessionWithItem();
+  const { arEngine } = services;
+  const capturePhoto = arEngine.capturePhoto.bind(arEngine);
+  jest.spyOn(arEngine, 'capturePhoto').mockImplementation(async (outputUri) => {
+    await new Promise((resolve) => setTimeout(resolve, 300));
+    await capturePhoto(outputUri);
+  });
+  await advanceTime(DRAFT_DEBOUNCE_MS);
+  await dragScene(FLOOR_POINTS[0], FLOOR_POINTS[2]);
+  const expectedPoses = getPosesInRoom(arEngine);
+
+  await restartAndContinueDraft(services);
+
+  expect(getPosesInRoom(arEngine)).toEqual(expectedPoses.map(matchNumbers));
+});
+
 it('aligns a draft by hand when the room was never mapped', async () => {
   const services = createFakeServices();
   services.arEngine.setScenario({ mappingStatus: 'limited' });

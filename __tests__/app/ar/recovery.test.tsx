@@ -156,6 +156,19 @@ describe('"Place layout by hand"', () => {
     expect(arEngine.getItems()).toHaveLength(1);
   });
 
+  it('rescues unsaved items when the position is lost without an interruption', async () => {
+    const { arEngine } = await renderSessionWithItem();
+    await performAction(() => arEngine.setScenario({ trackingProblem: 'lost' }));
+    expect(screen.getByText('Point back at where you were')).toBeOnTheScreen();
+
+    await pressButton('Place layout by hand');
+    await performAction(() => arEngine.setScenario({ trackingProblem: 'none' }));
+    await advanceTime(MAPPED_DELAY_MS);
+    await pressButton('Place layout here');
+
+    expect(arEngine.getItems()).toHaveLength(1);
+  });
+
   it('rescues unsaved items and their history after a session failure', async () => {
     const { arEngine } = await renderSessionWithItem();
     await pressButton('Duplicate');
