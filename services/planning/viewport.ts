@@ -4,7 +4,7 @@ import { addPoints, rotatePoint, scalePoint, subtractPoints } from '@/utils/plan
 import type { OrientedRectangle } from '@/utils/polygons';
 
 export const MIN_POINTS_PER_METER = 5;
-export const MAX_POINTS_PER_METER = 1000;
+const MAX_POINTS_PER_METER = 1000;
 /** The width and depth that an empty plan shows. */
 const EMPTY_PLAN_SIZE_METERS = 4;
 /** Keeps a single small item from filling the view. */
