@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from './renderApp';
 
@@ -10,4 +10,14 @@ export async function pressControl(role: string, name: string | RegExp): Promise
 
 export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
+}
+
+/** Both presses arrive before the first one has rendered. */
+export async function pressButtonTwice(name: string): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime(0);
 }

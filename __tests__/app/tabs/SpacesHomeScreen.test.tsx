@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createPlacedItem, seedDraft, seedPro, seedSpace } from '@/__tests__/support/records';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { setDiskFull, startServices } from '@/__tests__/support/storage';
-import { pressButton } from '@/__tests__/support/userActions';
+import { pressButton, pressButtonTwice } from '@/__tests__/support/userActions';
 
 async function renderHome(...spaceNames: string[]) {
   const services = await startServices();
@@ -105,6 +105,17 @@ test('discards a draft and keeps its Space', async () => {
 
   expect(screen.queryByText('Unsaved changes to Den')).toBeNull();
   expect(screen.getByRole('button', { name: 'Open Den' })).toBeOnTheScreen();
+});
+
+test('asks once for a double tap on Discard', async () => {
+  const services = await startServices();
+  await seedDraft(services);
+  await renderApp(services);
+
+  await pressButtonTwice('Discard');
+  await pressButton('Discard changes');
+
+  expect(screen.queryByText('Discard these changes?')).toBeNull();
 });
 
 test('reports an unreadable record', async () => {
