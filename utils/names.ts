@@ -1,7 +1,11 @@
 import { MAX_NAME_LENGTH } from '@/config/limits';
 
+/** Soft hyphen, zero-width space, word joiner and direction marks. Emoji need U+200D, so it stays. */
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+
+/** Pasted text and file names can contain line breaks and invisible characters. */
 export function normalizeName(name: string): string {
-  return name.normalize('NFC').trim();
+  return name.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').normalize('NFC').trim();
 }
 
 export function getComparisonKey(name: string): string {

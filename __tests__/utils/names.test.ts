@@ -1,4 +1,4 @@
-import { areNamesEqual, createUniqueName, getNameLengthError } from '@/utils/names';
+import { areNamesEqual, createUniqueName, getNameLengthError, normalizeName } from '@/utils/names';
 
 test('compares names without case, padding or Unicode form', () => {
   expect(areNamesEqual(' CAFE\u0301 ', 'caf\u00e9')).toBe(true);
@@ -11,6 +11,18 @@ test('counts name length in code points', () => {
 
 test('refuses a blank name', () => {
   expect(getNameLengthError('   ')).toBe('Enter a name.');
+});
+
+test('refuses a name that is only a zero-width space', () => {
+  expect(getNameLengthError('\u200b')).toBe('Enter a name.');
+});
+
+test.each([
+  ['a line break', 'Living\r\nroom', 'Living room'],
+  ['a direction override', '\u202eDen', 'Den'],
+  ['a joined emoji', '🧑\u200d🍳', '🧑\u200d🍳'],
+])('normalizes a name with %s', (_, name, expectedName) => {
+  expect(normalizeName(name)).toBe(expectedName);
 });
 
 test('appends the first free suffix', () => {
