@@ -1,11 +1,7 @@
 import * as v from 'valibot';
 
-import {
-  idSchema,
-  pathSchema,
-  placedItemSchema,
-  timestampSchema,
-} from '@/services/storage/commonSchemas';
+import { idSchema, pathSchema, timestampSchema } from '@/services/storage/commonSchemas';
+import { placedItemsSchema } from '@/services/storage/placedItemsSchema';
 import type { RecordKind } from '@/services/storage/recordKind';
 import type { Draft } from '@/types/space';
 
@@ -15,7 +11,7 @@ export const DRAFT_KIND: RecordKind<Draft> = {
     id: idSchema,
     editor: v.picklist(['ar', 'floorPlan']),
     spaceId: v.nullable(idSchema),
-    items: v.array(placedItemSchema),
+    items: placedItemsSchema,
     worldMapPath: v.nullable(pathSchema),
     thumbnailPath: v.nullable(pathSchema),
     updatedAt: timestampSchema,

@@ -4,10 +4,10 @@ import {
   idSchema,
   nameSchema,
   pathSchema,
-  placedItemSchema,
   timestampSchema,
   vector3Schema,
 } from '@/services/storage/commonSchemas';
+import { placedItemsSchema } from '@/services/storage/placedItemsSchema';
 import type { RecordKind } from '@/services/storage/recordKind';
 import type { Space } from '@/types/space';
 
@@ -23,7 +23,7 @@ export const SPACE_KIND: RecordKind<Space> = {
     name: nameSchema,
     worldMapPath: pathSchema,
     thumbnailPath: pathSchema,
-    items: v.array(placedItemSchema),
+    items: placedItemsSchema,
     surfaces: v.optional(v.array(surfaceSchema), []),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
