@@ -3,7 +3,6 @@ import type { PlanPoint } from '@/types/geometry';
 import {
   addPoints,
   findClosestPoint,
-  getDotProduct,
   getLength,
   getNormal,
   rotatePoint,
@@ -49,9 +48,16 @@ export function getArea(polygon: Polygon): number {
   return Math.abs(crossProducts.reduce((sum, value) => sum + value, 0)) / 2;
 }
 
+/** The innermost loop of every overlap test, so the dot product is written out. */
 export function projectOntoAxis(points: PlanPoint[], axis: PlanPoint): Interval {
-  const positions = points.map((point) => getDotProduct(point, axis));
-  return [Math.min(...positions), Math.max(...positions)];
+  let minimum = Infinity;
+  let maximum = -Infinity;
+  for (const point of points) {
+    const position = point[0] * axis[0] + point[1] * axis[1];
+    if (position < minimum) minimum = position;
+    if (position > maximum) maximum = position;
+  }
+  return [minimum, maximum];
 }
 
 /** The smallest rectangle at `yaw` around one or more points. */
@@ -67,13 +73,22 @@ export function getIntervalPenetration(first: Interval, second: Interval): numbe
   return Math.min(first[1] - second[0], second[1] - first[0]);
 }
 
-/** The shortest move that separates two polygons, by the separating axis theorem. Negative if apart. */
+/**
+ * The shortest move that separates two polygons, by the separating axis theorem. If they are apart
+ * the result is negative, and only its sign has a meaning.
+ */
 export function getPenetration(first: Polygon, second: Polygon): number {
-  const axes = [...getEdges(first), ...getEdges(second)].map(getNormal);
-  const penetrations = axes.map((axis) =>
-    getIntervalPenetration(projectOntoAxis(first, axis), projectOntoAxis(second, axis)),
-  );
-  return Math.min(...penetrations);
+  let minPenetration = Infinity;
+  for (const edge of [...getEdges(first), ...getEdges(second)]) {
+    const axis = getNormal(edge);
+    const penetration = getIntervalPenetration(
+      projectOntoAxis(first, axis),
+      projectOntoAxis(second, axis),
+    );
+    if (penetration < 0) return penetration;
+    minPenetration = Math.min(minPenetration, penetration);
+  }
+  return minPenetration;
 }
 
 export function containsPoint(polygon: Polygon, point: PlanPoint): boolean {

@@ -11,9 +11,16 @@ const MAX_TOLERANCE_RATIO = 0.25;
 /** A detected wall can be several centimeters from the real one. */
 const WALL_TOLERANCE_METERS = 0.05;
 
+/** A lower bound of the distance between two items. A drag computes it for every item. */
+export function getBoundingCircleGap(first: Footprint, second: Footprint): number {
+  const offsetX = second.center[0] - first.center[0];
+  const offsetZ = second.center[1] - first.center[1];
+  const centerDistance = Math.sqrt(offsetX * offsetX + offsetZ * offsetZ);
+  return centerDistance - first.boundingRadius - second.boundingRadius;
+}
+
 export function areBoundingCirclesIntersecting(first: Footprint, second: Footprint): boolean {
-  const centerDistance = getLength([first.center, second.center]);
-  return centerDistance <= first.boundingRadius + second.boundingRadius;
+  return getBoundingCircleGap(first, second) <= 0;
 }
 
 /** False for a rug, and for a missing model, whose size is unknown. */
@@ -34,6 +41,7 @@ function getVerticalTolerance(first: Footprint, second: Footprint): number {
 
 /** The pairs of colliders that overlap when seen from above, whatever their heights. */
 export function findStackedColliders(first: Footprint, second: Footprint): [Collider, Collider][] {
+  if (!areBoundingCirclesIntersecting(first, second)) return [];
   const tolerance = getHorizontalTolerance(first, second);
   return first.colliders.flatMap((collider) =>
     second.colliders

@@ -1,7 +1,7 @@
 import type { UnitSystem } from '@/types/settings';
 import { findMinimum } from '@/utils/arrays';
 import { formatCount } from '@/utils/formatting';
-import { getLength, type Segment } from '@/utils/planPoints';
+import { findClosestPoint, getLength, type Segment } from '@/utils/planPoints';
 import { findGap, findShortestSegment, getPenetration, type Polygon } from '@/utils/polygons';
 import { formatLength } from '@/utils/units';
 
@@ -9,6 +9,7 @@ import {
   areAtSameHeight,
   areOverlapping,
   findStackedColliders,
+  getBoundingCircleGap,
   isCrossingWall,
   isObstacle,
 } from './collisions';
@@ -55,17 +56,21 @@ function areNeighbours(first: Footprint, second: Footprint): boolean {
   );
 }
 
+/** The walls that can be nearest to some point within the footprint's bounding circle. */
+function findCandidateWalls({ center, boundingRadius }: Footprint, walls: Segment[]): Segment[] {
+  const distances = walls.map((wall) => getLength([center, findClosestPoint(center, wall)]));
+  const maxDistance = Math.min(...distances) + 2 * boundingRadius;
+  return walls.filter((_, index) => distances[index] <= maxDistance);
+}
+
 function findClearance(target: Footprint, others: Footprint[], walls: Segment[]): Clearance | null {
-  const clearances = walls.map((wall): Clearance => ({
+  const clearances = findCandidateWalls(target, walls).map((wall): Clearance => ({
     neighbour: null,
     gap: findGapToOutlines(target, [wall]),
   }));
   // The gap between bounding circles is a lower bound, which spares most of the exact tests.
   const candidates = others
-    .map((neighbour) => {
-      const radiusSum = target.boundingRadius + neighbour.boundingRadius;
-      return { neighbour, lowerBound: getLength([target.center, neighbour.center]) - radiusSum };
-    })
+    .map((neighbour) => ({ neighbour, lowerBound: getBoundingCircleGap(target, neighbour) }))
     .sort((first, second) => first.lowerBound - second.lowerBound);
 
   for (const { neighbour, lowerBound } of candidates) {
