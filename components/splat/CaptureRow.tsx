@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { ShutterButton } from '@/components/captures/ShutterButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { CAMERA_PALETTE, RADIUS } from '@/config/designTokens';
+import { CAMERA_PALETTE, RADIUS, SPACING } from '@/config/designTokens';
 import { ZOOM_STEP_RATIO } from '@/config/splatViewer';
 import { usePhotoCapture } from '@/hooks/captures/usePhotoCapture';
 import type { PhotoWriter } from '@/services/captures/savePhoto';
 
 interface CaptureRowProps {
   leadingControl: ReactNode;
+  /** Above the stepper. */
+  trailingControl?: ReactNode;
   decreaseLabel: string;
   increaseLabel: string;
   /** The button equivalent of a pinch by `ratio`. */
@@ -19,6 +21,7 @@ interface CaptureRowProps {
 
 export function CaptureRow({
   leadingControl,
+  trailingControl,
   decreaseLabel,
   increaseLabel,
   onScale,
@@ -30,6 +33,7 @@ export function CaptureRow({
       <View style={styles.side}>{leadingControl}</View>
       <ShutterButton isBusy={isCapturing} onPress={() => takePhoto(writePhoto)} />
       <View style={[styles.side, styles.trailingSide]}>
+        {trailingControl}
         <View style={styles.stepper}>
           <IconButton
             icon="remove"
@@ -51,8 +55,8 @@ export function CaptureRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
-  side: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
-  trailingSide: { justifyContent: 'flex-end' },
+  side: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  trailingSide: { alignItems: 'flex-end', gap: SPACING.xxs },
   stepper: {
     flexDirection: 'row',
     borderRadius: RADIUS.pill,

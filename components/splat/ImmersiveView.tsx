@@ -50,15 +50,15 @@ export function ImmersiveView({
   return (
     <ViewerFrame
       modeSwitch={<ModeSwitch mode="immersive" onChange={onModeChange} />}
-      trailingButton={
-        <IconButton icon="scan-outline" label="Reset view" onPress={session.resetCamera} />
-      }
       notices={<SceneCaption title={model.name} detail={getCaptionDetail(model)} />}
       bottomControls={
         <>
           <PresentationChips controls={controls} />
           <CaptureRow
             leadingControl={<WalkStick session={session} />}
+            trailingControl={
+              <IconButton icon="scan-outline" label="Reset view" onPress={session.resetCamera} />
+            }
             decreaseLabel="Zoom out"
             increaseLabel="Zoom in"
             onScale={(ratio) => session.moveCamera({ zoom: Math.log(ratio) })}

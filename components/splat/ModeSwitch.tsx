@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
-import { SPACING } from '@/config/designTokens';
 
 import type { ViewerMode } from './viewerProps';
 
@@ -29,5 +28,5 @@ export function ModeSwitch({ mode, onChange }: ModeSwitchProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  control: { flex: 1, maxWidth: 240, marginHorizontal: SPACING.xs },
+  control: { width: 236 },
 });

@@ -13,7 +13,6 @@ const MAX_CONTROLS_WIDTH = 500;
 
 interface ViewerFrameProps extends PropsWithChildren {
   modeSwitch?: ReactNode;
-  trailingButton?: ReactNode;
   /** Below the top bar. */
   notices?: ReactNode;
   bottomControls?: ReactNode;
@@ -22,7 +21,6 @@ interface ViewerFrameProps extends PropsWithChildren {
 /** Lays controls over `children`, which fill the screen and get the touches between them. */
 export function ViewerFrame({
   modeSwitch,
-  trailingButton,
   notices,
   bottomControls,
   children,
@@ -42,7 +40,7 @@ export function ViewerFrame({
           <View style={styles.topBar}>
             <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />
             {modeSwitch}
-            <View style={styles.trailingSlot}>{trailingButton}</View>
+            <View style={styles.trailingSpacer} />
           </View>
           <View style={styles.column}>{notices}</View>
           <View style={[styles.column, styles.bottomColumn]}>{bottomControls}</View>
@@ -66,7 +64,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  trailingSlot: { minWidth: MIN_TOUCH_TARGET },
+  // Centres the mode switch where the screen is wide enough.
+  trailingSpacer: { width: MIN_TOUCH_TARGET, flexShrink: 1 },
   column: {
     width: '100%',
     maxWidth: MAX_CONTROLS_WIDTH,

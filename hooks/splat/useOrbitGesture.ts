@@ -9,6 +9,26 @@ import { clampNumber } from '@/utils/numbers';
 const MAX_ZOOM_VELOCITY = 2;
 
 function createOrbitGesture(session: ImmersiveSession, hasInertia: boolean): ComposedGesture {
+  // iOS keeps an active one-finger pan running when a second finger lands.
+  let isOrbitCancelled = false;
+
+  function beginOrbit(): void {
+    isOrbitCancelled = false;
+    session.stopInertia();
+  }
+
+  function cancelOrbit(): void {
+    isOrbitCancelled = true;
+  }
+
+  function moveOrbit(orbitX: number, orbitY: number): void {
+    if (!isOrbitCancelled) session.moveCamera({ orbitX, orbitY });
+  }
+
+  function endOrbit(orbitX: number, orbitY: number, isCompleted: boolean): void {
+    endMotion({ orbitX, orbitY }, isCompleted && !isOrbitCancelled);
+  }
+
   function endMotion(velocity: CameraMotion, isCompleted: boolean): void {
     if (hasInertia && isCompleted) session.startInertia(velocity);
   }
@@ -17,16 +37,15 @@ function createOrbitGesture(session: ImmersiveSession, hasInertia: boolean): Com
     .withTestId('splat-orbit')
     .runOnJS(true)
     .maxPointers(1)
-    .onBegin(() => session.stopInertia())
-    .onChange(({ changeX, changeY }) => session.moveCamera({ orbitX: changeX, orbitY: changeY }))
-    .onEnd(({ velocityX, velocityY }, isCompleted) =>
-      endMotion({ orbitX: velocityX, orbitY: velocityY }, isCompleted),
-    );
+    .onBegin(() => beginOrbit())
+    .onChange(({ changeX, changeY }) => moveOrbit(changeX, changeY))
+    .onEnd(({ velocityX, velocityY }, isCompleted) => endOrbit(velocityX, velocityY, isCompleted));
   const pan = Gesture.Pan()
     .withTestId('splat-pan')
     .runOnJS(true)
     .minPointers(2)
     .averageTouches(true)
+    .onStart(() => cancelOrbit())
     .onChange(({ changeX, changeY }) => session.moveCamera({ panX: changeX, panY: changeY }))
     .onEnd(({ velocityX, velocityY }, isCompleted) =>
       endMotion({ panX: velocityX, panY: velocityY }, isCompleted),
@@ -34,6 +53,7 @@ function createOrbitGesture(session: ImmersiveSession, hasInertia: boolean): Com
   const zoom = Gesture.Pinch()
     .withTestId('splat-zoom')
     .runOnJS(true)
+    .onStart(() => cancelOrbit())
     .onChange(({ scaleChange }) => {
       if (scaleChange > 0) session.moveCamera({ zoom: Math.log(scaleChange) });
     })

@@ -67,7 +67,7 @@ export class DepthSorter {
     const { bucketHeads, nextIndices } = this;
     let { bucket, splatIndex } = this.cursor;
     for (let orderIndex = startIndex; orderIndex < endIndex; orderIndex += 1) {
-      while (splatIndex === END_OF_LIST) {
+      while (splatIndex < 0) {
         bucket += 1;
         splatIndex = bucketHeads[bucket];
       }

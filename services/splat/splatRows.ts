@@ -12,6 +12,9 @@ export const SCALE_WORD_OFFSET = 3;
 export const COLOR_BYTE_OFFSET = 24;
 export const OPACITY_BYTE_OFFSET = 27;
 export const ROTATION_BYTE_OFFSET = 28;
+/** The float32 fields in words, and the uint8 fields in bytes. */
+export const FLOAT_OFFSETS = [0, 1, 2, 3, 4, 5];
+export const BYTE_OFFSETS = [24, 25, 26, 27, 28, 29, 30, 31];
 
 /** Two texels a splat make 2048, the texture width that OpenGL ES 3.0 guarantees. */
 export const SPLATS_PER_TEXTURE_ROW = 1024;
@@ -37,6 +40,30 @@ export function getClampedView(bytes: Uint8Array): Uint8ClampedArray {
   return new Uint8ClampedArray(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
+/**
+ * One view of `bytes` for each of `elementOffsets`, starting at that element. A loop then reaches
+ * every field of a record with one index, and an interpreter saves an addition on each access.
+ */
+export function createColumnViews<View>(
+  ViewType: {
+    new (buffer: ArrayBufferLike, byteOffset: number, length: number): View;
+    BYTES_PER_ELEMENT: number;
+  },
+  bytes: Uint8Array,
+  elementOffsets: number[],
+): View[] {
+  const { BYTES_PER_ELEMENT } = ViewType;
+  const elementCount = bytes.byteLength / BYTES_PER_ELEMENT;
+  return elementOffsets.map(
+    (offset) =>
+      new ViewType(
+        bytes.buffer,
+        bytes.byteOffset + offset * BYTES_PER_ELEMENT,
+        elementCount - offset,
+      ),
+  );
+}
+
 /** Returns a copy of the rows at `rowIndices`. */
 export function selectRows(rows: Uint8Array, rowIndices: number[]): Uint8Array {
   const sourceWords = getWordView(rows);
@@ -54,7 +81,7 @@ export function selectRows(rows: Uint8Array, rowIndices: number[]): Uint8Array {
 
 /** Removes rows whose position is not finite or whose scale is NaN or +Infinity. */
 export function dropInvalidRows(rows: Uint8Array): Uint8Array {
-  const invalidIndices = findInvalidRowIndices(getFloatView(rows));
+  const invalidIndices = findInvalidRowIndices(rows);
   if (invalidIndices.size === 0) return rows;
   const allIndices = Array.from({ length: countRows(rows) }, (_, index) => index);
   return selectRows(
@@ -63,12 +90,13 @@ export function dropInvalidRows(rows: Uint8Array): Uint8Array {
   );
 }
 
-function findInvalidRowIndices(floats: Float32Array): Set<number> {
+function findInvalidRowIndices(rows: Uint8Array): Set<number> {
+  const [x, y, z, scaleX, scaleY, scaleZ] = createColumnViews(Float32Array, rows, FLOAT_OFFSETS);
   const invalidIndices = new Set<number>();
-  const floatCount = floats.length;
+  const floatCount = x.length;
   for (let offset = 0; offset < floatCount; offset += ROW_WORD_LENGTH) {
-    const positionSum = floats[offset] + floats[offset + 1] + floats[offset + 2];
-    const scaleSum = floats[offset + 3] + floats[offset + 4] + floats[offset + 5];
+    const positionSum = x[offset] + y[offset] + z[offset];
+    const scaleSum = scaleX[offset] + scaleY[offset] + scaleZ[offset];
     // NaN propagates through a sum and fails the comparison.
     const isValid = positionSum * positionSum + scaleSum < MAX_FLOAT32;
     if (!isValid) invalidIndices.add(offset / ROW_WORD_LENGTH);

@@ -14,10 +14,31 @@ export interface TimeSlicer {
 
 /** For work behind a progress indicator. */
 export const LOADING_SLICE_DURATION_MS = 12;
-/** For work between frames. A slice overruns this by up to one batch. */
-export const SORT_SLICE_DURATION_MS = 2;
+/** A slice overruns this by up to one batch. */
+const SORT_SLICE_DURATION_MS = 2;
 
-export function createTimeSlicer(sliceDurationMs: number, signal: AbortSignal): TimeSlicer {
+function waitForTimer(): Promise<unknown> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/**
+ * React Native fires timers once a frame, which would allow one short slice a frame. An idle
+ * callback runs as soon as no touch or frame is pending, and the timer keeps it from starving.
+ */
+function waitForIdleThread(): Promise<unknown> {
+  return Promise.race([new Promise((resolve) => requestIdleCallback(resolve)), waitForTimer()]);
+}
+
+/** For work that must not delay frames. */
+export function createSortSlicer(signal: AbortSignal): TimeSlicer {
+  return createTimeSlicer(SORT_SLICE_DURATION_MS, signal, waitForIdleThread);
+}
+
+export function createTimeSlicer(
+  sliceDurationMs: number,
+  signal: AbortSignal,
+  waitForNextSlice = waitForTimer,
+): TimeSlicer {
   let deadline = performance.now() + sliceDurationMs;
 
   function isYieldDue(): boolean {
@@ -25,7 +46,7 @@ export function createTimeSlicer(sliceDurationMs: number, signal: AbortSignal): 
   }
 
   async function startNextSlice(): Promise<void> {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForNextSlice();
     throwIfCancelled(signal);
     deadline = performance.now() + sliceDurationMs;
   }

@@ -1,4 +1,4 @@
-import { createTimeSlicer } from '@/services/splat/timeSlicer';
+import { createSortSlicer, createTimeSlicer } from '@/services/splat/timeSlicer';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -32,4 +32,25 @@ test("rejects with 'cancelled' when the signal aborts between slices", async () 
   jest.runAllTimers();
 
   await expect(completion).rejects.toMatchObject({ code: 'cancelled' });
+});
+
+describe('createSortSlicer', () => {
+  function startYield(requestIdleCallback: (callback: () => void) => void): Promise<void> {
+    Object.assign(globalThis, { requestIdleCallback });
+    const slicer = createSortSlicer(new AbortController().signal);
+    jest.advanceTimersByTime(10);
+    return slicer.yieldIfDue();
+  }
+
+  test('resumes on an idle callback, before any timer', async () => {
+    await expect(startYield((callback) => callback())).resolves.toBeUndefined();
+  });
+
+  test('resumes on a timer if the thread is never idle', async () => {
+    const resumption = startYield(() => {});
+
+    jest.runAllTimers();
+
+    await expect(resumption).resolves.toBeUndefined();
+  });
 });

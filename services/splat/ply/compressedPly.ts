@@ -80,9 +80,9 @@ function findLimitElement(header: PlyHeader, vertexCount: number): PlyElement {
   return element;
 }
 
-function parseLimits({ values, recordCount, stride, columns }: PlyTable): Limits[] {
+function parseLimits({ columns, recordCount, stride }: PlyTable): Limits[] {
   return Array.from({ length: recordCount }, (_, recordIndex) => {
-    const record = columns.map((column) => values[recordIndex * stride + column]);
+    const record = columns.map((column) => column[recordIndex * stride]);
     return {
       position: record.slice(0, 6),
       scale: record.slice(6, 12),
@@ -93,7 +93,7 @@ function parseLimits({ values, recordCount, stride, columns }: PlyTable): Limits
 
 /** `runOffset` is the first vertex's index within the run that `limits[0]` covers. */
 function unpackRows(table: PlyTable, limits: Limits[], runOffset: number): Uint8Array {
-  const { values, recordCount, stride } = table;
+  const { recordCount, stride } = table;
   const [positionColumn, scaleColumn, colorColumn, rotationColumn] = table.columns;
   const rows = new Uint8Array(recordCount * ROW_BYTE_LENGTH);
   const floats = getFloatView(rows);
@@ -104,10 +104,10 @@ function unpackRows(table: PlyTable, limits: Limits[], runOffset: number): Uint8
     const offset = index * stride;
     const wordOffset = index * ROW_WORD_LENGTH;
     const byteOffset = index * ROW_BYTE_LENGTH;
-    unpackVector(values[offset + positionColumn], position, floats, wordOffset);
-    unpackVector(values[offset + scaleColumn], scale, floats, wordOffset + SCALE_WORD_OFFSET);
-    unpackColor(values[offset + colorColumn], color, bytes, byteOffset + COLOR_BYTE_OFFSET);
-    unpackRotation(values[offset + rotationColumn], bytes, byteOffset + ROTATION_BYTE_OFFSET);
+    unpackVector(positionColumn[offset], position, floats, wordOffset);
+    unpackVector(scaleColumn[offset], scale, floats, wordOffset + SCALE_WORD_OFFSET);
+    unpackColor(colorColumn[offset], color, bytes, byteOffset + COLOR_BYTE_OFFSET);
+    unpackRotation(rotationColumn[offset], bytes, byteOffset + ROTATION_BYTE_OFFSET);
   }
   return rows;
 }

@@ -2,7 +2,7 @@ import type { ByteReader } from '@/types/fileStore';
 
 import { createSplatError } from '../splatErrors';
 import { LINE_FEED, type PlyElement, type PlyHeader } from './plyHeader';
-import { createDenseTable, type PlyTable } from './plyTable';
+import type { PlyTable } from './plyTable';
 
 /** Text parses far more slowly than binary, so its chunks are smaller. Also the longest line. */
 const CHUNK_BYTE_LENGTH = 32 * 1024;
@@ -55,17 +55,17 @@ async function readLines(
 }
 
 function parseRecords(lines: string[], propertyCount: number, propertyIndices: number[]): PlyTable {
-  const table = createDenseTable(lines.length, propertyIndices.length);
-  lines.forEach((line, recordIndex) => {
+  const records = lines.map((line) => {
     const tokens = line.match(/\S+/g) ?? [];
     if (tokens.length !== propertyCount) {
       throw createSplatError('damaged', `expected ${propertyCount} values, got ${tokens.length}`);
     }
-    propertyIndices.forEach((propertyIndex, column) => {
-      table.values[recordIndex * table.stride + column] = parseNumber(tokens[propertyIndex]);
-    });
+    return tokens;
   });
-  return table;
+  const columns = propertyIndices.map((index) =>
+    records.map((tokens) => parseNumber(tokens[index])),
+  );
+  return { columns, recordCount: records.length, stride: 1 };
 }
 
 /** Also accepts the spellings of non-finite values that C and NumPy print. */

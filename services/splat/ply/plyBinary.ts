@@ -1,8 +1,13 @@
 import type { RecordRange } from '../recordChunks';
 import { createSplatError } from '../splatErrors';
-import { getFloatView, getWordView } from '../splatRows';
-import { type PlyElement, type PlyHeader, type PlyProperty, sumByteLengths } from './plyHeader';
-import { createDenseTable, type PlyTable } from './plyTable';
+import { createColumnViews } from '../splatRows';
+import { type PlyElement, type PlyHeader, sumByteLengths } from './plyHeader';
+import type { PlyTable } from './plyTable';
+
+const VIEW_TYPES = [
+  ['float32', Float32Array],
+  ['uint32', Uint32Array],
+] as const;
 
 /** Locates an element's records. A list in it or before it would make their offsets variable. */
 export function getElementRange(header: PlyHeader, element: PlyElement): RecordRange {
@@ -34,30 +39,27 @@ export function decodeBinaryTable(
   const isLittleEndian = header.format === 'binary_little_endian';
   const recordByteLength = sumByteLengths(properties);
   const recordCount = bytes.byteLength / recordByteLength;
-  const directView = isLittleEndian ? getDirectView(bytes, properties) : null;
-  if (directView) {
-    return { values: directView, recordCount, stride: properties.length, columns: propertyIndices };
+
+  // Nearly every file gives all properties of an element one type, and then needs no copy.
+  for (const [type, ViewType] of VIEW_TYPES) {
+    if (isLittleEndian && properties.every((property) => property.type === type)) {
+      const columns = createColumnViews<ArrayLike<number>>(ViewType, bytes, propertyIndices);
+      return { columns, recordCount, stride: properties.length };
+    }
   }
 
-  const table = createDenseTable(recordCount, propertyIndices.length);
   const dataView = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  propertyIndices.forEach((propertyIndex, column) => {
-    const { values, stride } = table;
+  const columns = propertyIndices.map((propertyIndex) => {
+    const values = new Float64Array(recordCount);
     const { type } = properties[propertyIndex];
     let byteOffset = sumByteLengths(properties.slice(0, propertyIndex));
-    for (let index = column; index < values.length; index += stride) {
+    for (let index = 0; index < recordCount; index += 1) {
       if (type === 'float32') values[index] = dataView.getFloat32(byteOffset, isLittleEndian);
       else if (type === 'float64') values[index] = dataView.getFloat64(byteOffset, isLittleEndian);
       else values[index] = dataView.getUint32(byteOffset, isLittleEndian);
       byteOffset += recordByteLength;
     }
+    return values;
   });
-  return table;
-}
-
-/** Nearly every file gives all properties of an element one type, and then needs no copy. */
-function getDirectView(bytes: Uint8Array, properties: PlyProperty[]): PlyTable['values'] | null {
-  if (properties.every(({ type }) => type === 'float32')) return getFloatView(bytes);
-  if (properties.every(({ type }) => type === 'uint32')) return getWordView(bytes);
-  return null;
+  return { columns, recordCount, stride: 1 };
 }

@@ -1,24 +1,14 @@
 import { createSplatError } from '../splatErrors';
 import type { PlyElement, PlyProperty } from './plyHeader';
 
-/** The nth requested property of a record is `values[recordIndex * stride + columns[n]]`. */
+/** The nth requested property of a record is `columns[n][recordIndex * stride]`. */
 export interface PlyTable {
-  values: Float32Array | Float64Array | Uint32Array;
+  columns: ArrayLike<number>[];
   recordCount: number;
   stride: number;
-  columns: number[];
 }
 
 export const FLOAT_TYPES: PlyProperty['type'][] = ['float32', 'float64'];
-
-export function createDenseTable(recordCount: number, columnCount: number): PlyTable {
-  return {
-    values: new Float64Array(recordCount * columnCount),
-    recordCount,
-    stride: columnCount,
-    columns: Array.from({ length: columnCount }, (_, column) => column),
-  };
-}
 
 export function hasProperty(element: PlyElement, name: string): boolean {
   return element.properties.some((property) => property.name === name);

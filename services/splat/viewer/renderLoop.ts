@@ -3,7 +3,7 @@ import type { SplatView, SplatViewSource } from '@/types/splat';
 import type { Unsubscribe } from '@/types/subscription';
 
 import { DepthSorter, type SortableScene } from '../depthSorter';
-import { createTimeSlicer, SORT_SLICE_DURATION_MS } from '../timeSlicer';
+import { createSortSlicer } from '../timeSlicer';
 
 /** A handheld AR camera never rests. Without a pause, sorting would occupy the thread fully. */
 const SORT_PAUSE_MS = 50;
@@ -65,11 +65,7 @@ export function startRenderLoop(options: RenderLoopOptions): Unsubscribe {
     isSorting = true;
     while (view && !areMatricesEqual(view.modelViewMatrix, sortedMatrix)) {
       sortedMatrix = view.modelViewMatrix;
-      await sorter.sortSplats(
-        sortedMatrix,
-        order,
-        createTimeSlicer(SORT_SLICE_DURATION_MS, signal),
-      );
+      await sorter.sortSplats(sortedMatrix, order, createSortSlicer(signal));
       renderer.setOrder(order);
       requestFrame();
       await new Promise((resolve) => setTimeout(resolve, SORT_PAUSE_MS));
