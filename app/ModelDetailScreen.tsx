@@ -3,16 +3,18 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModelPicture } from '@/components/library/ModelPicture';
+import { ModelTags } from '@/components/library/ModelTags';
 import { ClipsCard } from '@/components/model-detail/ClipsCard';
 import { DimensionsCard } from '@/components/model-detail/DimensionsCard';
 import { FileDetailsCard } from '@/components/model-detail/FileDetailsCard';
 import { ModelActionsCard } from '@/components/model-detail/ModelActionsCard';
 import { OpenModelButton } from '@/components/model-detail/OpenModelButton';
+import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { Typography } from '@/components/ui/Typography';
-import { GUTTER, RADIUS, SHADOW, SPACING } from '@/config/designTokens';
+import { GUTTER, SPACING } from '@/config/designTokens';
 import { CATEGORY_LABELS, SOURCE_LABELS } from '@/config/library';
 import { useModel } from '@/hooks/useStoredData';
 import type { Model } from '@/types/model';
@@ -25,8 +27,8 @@ const PICTURE_HEIGHT_FRACTION = 0.38;
 function ModelDetails({ model }: { model: Model }): ReactElement {
   const pictureHeight = useWindowDimensions().height * PICTURE_HEIGHT_FRACTION;
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <ModelPicture model={model} style={[styles.picture, { height: pictureHeight }]} />
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ModelPicture model={model} style={{ height: pictureHeight }} />
       <View style={styles.heading}>
         <Typography role="heading" variant="title">
           {model.name}
@@ -34,6 +36,7 @@ function ModelDetails({ model }: { model: Model }): ReactElement {
         <Typography tone="secondaryText">
           {model.source === 'builtin' ? model.description : `Added ${formatDate(model.createdAt)}`}
         </Typography>
+        <ModelTags model={model} />
       </View>
       {model.kind === 'usdz' && <DimensionsCard model={model} />}
       {model.clips.length > 0 && <ClipsCard clips={model.clips} />}
@@ -71,6 +74,7 @@ export function ModelDetailScreen({
         onBack={navigation.goBack}
       />
       <ModelDetails model={model} />
+      <Divider />
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}>
         <OpenModelButton model={model} />
       </View>
@@ -79,8 +83,7 @@ export function ModelDetailScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
-  picture: { borderRadius: RADIUS.card, boxShadow: SHADOW.card },
+  content: { gap: SPACING.sm, padding: GUTTER, paddingTop: SPACING.xxs },
   heading: { gap: 2, padding: SPACING.xxs },
-  footer: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
+  footer: { paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
 });

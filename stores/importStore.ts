@@ -19,7 +19,7 @@ export interface ImportJob {
 }
 
 export interface ImportState {
-  /** One per file, in arrival order, until `clearJobs`. A cancelled job is removed. */
+  /** One per file, in arrival order, until `clearResults`. A cancelled job is removed. */
   jobs: ImportJob[];
   /**
    * Imports the files one at a time, after any that are queued. It calls `requestUpgrade` at most
@@ -28,8 +28,8 @@ export interface ImportState {
   importFiles(files: ExternalFile[], requestUpgrade: () => Promise<unknown>): Promise<void>;
   /** Cancels the unfinished jobs. Finished ones keep their results. */
   cancelJobs(): void;
-  /** Cancels the unfinished jobs and discards the results. */
-  clearJobs(): void;
+  /** Removes the finished jobs. */
+  clearResults(): void;
 }
 
 export type ImportStore = StoreApi<ImportState>;
@@ -47,7 +47,7 @@ export function createImportStore(services: AppServices): ImportStore {
   let abortController = new AbortController();
 
   return createStore<ImportState>((set, get) => {
-    /** Appends the job if it is not listed, so that one that outran its cancellation is reported. */
+    /** Appends an unlisted job: one that is cancelled while its record is written still succeeds. */
     function upsertJob(job: ImportJob): void {
       const { jobs } = get();
       const isListed = jobs.some(({ id }) => id === job.id);
@@ -92,9 +92,8 @@ export function createImportStore(services: AppServices): ImportStore {
         abortController = new AbortController();
         set({ jobs: get().jobs.filter(isJobFinished) });
       },
-      clearJobs() {
-        get().cancelJobs();
-        set({ jobs: [] });
+      clearResults() {
+        set({ jobs: get().jobs.filter((job) => !isJobFinished(job)) });
       },
     };
   });

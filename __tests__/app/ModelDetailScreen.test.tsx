@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openLibrary, pressModelCard } from '@/__tests__/support/libraryActions';
-import { seedImport, stageSplat } from '@/__tests__/support/records';
+import { createPlacedItem, seedDraft, seedImport, stageSplat } from '@/__tests__/support/records';
 import { renderApp } from '@/__tests__/support/renderApp';
 import {
   restartServices,
@@ -108,6 +108,15 @@ describe('actions', () => {
 
     expect(screen.getByText('Import a USDZ from Files')).toBeOnTheScreen();
     expect(services.fileStore.listAllUris()).toEqual([]);
+  });
+
+  it('warns when the model is only in a draft', async () => {
+    await seedDraft(services, { items: [createPlacedItem({ modelId: importedModel.id })] });
+    await renderDetail();
+
+    await pressButton('Delete model');
+
+    expect(screen.getByText(/removes it from your unsaved layouts/)).toBeOnTheScreen();
   });
 
   it('keeps the model when the deletion is cancelled', async () => {

@@ -42,7 +42,10 @@ function PendingRow({
 function ImportedRow({ modelId }: { modelId: string }): ReactElement | null {
   const model = useModel(modelId);
   const { units } = useSettings();
-  return model ? <ModelSummary model={model} detail={formatModelSize(model, units)} /> : null;
+  if (!model) return null;
+  // The tray imports splat scenes but does not list them.
+  const remark = model.kind === 'splat' ? '\nSplat scenes open from the Library tab.' : '';
+  return <ModelSummary model={model} detail={formatModelSize(model, units) + remark} />;
 }
 
 function FailedRow({

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -30,7 +31,7 @@ function getSheetTitle(jobs: ImportJob[]): string {
 }
 
 /** Shows the progress, then a size correction for each model that needs one, then the results. */
-function ImportSheet({ jobs, cancelJobs, clearJobs }: ImportState): ReactElement {
+function ImportSheet({ jobs, cancelJobs, clearResults }: ImportState): ReactElement {
   const navigation = useRootNavigation();
   const [reviewedModelIds, setReviewedModelIds] = useState<string[]>([]);
   const importedModelIds = getImportedModelIds(jobs);
@@ -43,9 +44,11 @@ function ImportSheet({ jobs, cancelJobs, clearJobs }: ImportState): ReactElement
   const isFinished = jobs.every(isJobFinished);
   const title = getSheetTitle(jobs);
   useAnnouncement(title);
+  // After the picker, iOS restores the search field's keyboard, which would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function closeResults(): void {
-    clearJobs();
+    clearResults();
     // A screen above the tabs, such as an AR session, stays open. The container has no state
     // before the first navigation.
     const isShowingTabs = (navigation.getState()?.index ?? 0) === 0;

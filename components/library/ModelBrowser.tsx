@@ -79,7 +79,11 @@ export function ModelBrowser({
         models={filterModels(models, filter)}
         onPressModel={onPressModel}
         header={hasSourceModels ? header : null}
-        emptyState={<View style={!hasSourceModels && styles.centered}>{renderEmptyState()}</View>}
+        emptyState={
+          <View style={[styles.emptyState, !hasSourceModels && styles.centered]}>
+            {renderEmptyState()}
+          </View>
+        }
         bottomInset={bottomInset}
       />
     </>
@@ -90,5 +94,6 @@ const styles = StyleSheet.create({
   sources: { marginHorizontal: GUTTER, marginBottom: SPACING.xs },
   header: { gap: SPACING.xs, paddingTop: SPACING.xxs, paddingBottom: SPACING.sm },
   searchRow: { flexDirection: 'row', gap: SPACING.xs },
+  emptyState: { marginHorizontal: -GUTTER },
   centered: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -10,6 +10,7 @@ import type { Model } from '@/types/model';
 
 import { formatModelSize, getModelTags } from './modelLabels';
 import { ModelPicture } from './ModelPicture';
+import { ModelTags } from './ModelTags';
 
 interface ModelCardProps {
   model: Model;
@@ -35,6 +36,7 @@ export function ModelCard({ model, onPress }: ModelCardProps): ReactElement {
         <Typography variant="footnote" tone="secondaryText">
           {sizeText}
         </Typography>
+        <ModelTags model={model} />
       </View>
     </PressableScale>
   );
@@ -42,9 +44,10 @@ export function ModelCard({ model, onPress }: ModelCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, borderRadius: RADIUS.card, boxShadow: SHADOW.card },
-  picture: { aspectRatio: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  picture: { aspectRatio: 1 },
   caption: {
     gap: 2,
+    paddingTop: SPACING.xxs,
     paddingLeft: SPACING.sm,
     paddingRight: SPACING.xxs,
     paddingBottom: SPACING.sm,

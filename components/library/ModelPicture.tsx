@@ -1,13 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { Tag } from '@/components/ui/Tag';
-import { SPACING } from '@/config/designTokens';
+import { RADIUS } from '@/config/designTokens';
 import { usePalette } from '@/hooks/usePalette';
 import type { Model } from '@/types/model';
 
-import { getModelTags } from './modelLabels';
 import { ModelThumbnail } from './ModelThumbnail';
 
 interface ModelPictureProps {
@@ -16,22 +14,16 @@ interface ModelPictureProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** The thumbnail with the model's tags, on a backdrop that shows both pale and dark materials. */
+/** The thumbnail on a backdrop that shows both pale and dark materials. */
 export function ModelPicture({ model, style }: ModelPictureProps): ReactElement {
   const palette = usePalette();
   return (
     <LinearGradient colors={[palette.divider, palette.card]} style={[styles.picture, style]}>
       <ModelThumbnail model={model} style={StyleSheet.absoluteFill} />
-      <View style={styles.tags}>
-        {getModelTags(model).map((tag) => (
-          <Tag key={tag.label} {...tag} />
-        ))}
-      </View>
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  picture: { overflow: 'hidden' },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xxs, padding: SPACING.sm },
+  picture: { overflow: 'hidden', borderRadius: RADIUS.card },
 });

@@ -5,8 +5,9 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { Typography } from '@/components/ui/Typography';
-import { SPACING } from '@/config/designTokens';
+import { RADIUS, SPACING } from '@/config/designTokens';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { usePalette } from '@/hooks/usePalette';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useStoredData';
 import type { LengthUnit } from '@/services/library/parseLength';
@@ -49,6 +50,7 @@ interface SizeCorrectionProps {
 function SizeCorrectionForm({ model, onClose }: SizeCorrectionProps): ReactElement {
   const { models } = useServices();
   const { units } = useSettings();
+  const palette = usePalette();
   const { isRunning, runAction } = useAsyncAction();
   const [selectedScale, setSelectedScale] = useState(() => getSuggestedUnitScale(model));
   const [lengthText, setLengthText] = useState('');
@@ -92,27 +94,34 @@ function SizeCorrectionForm({ model, onClose }: SizeCorrectionProps): ReactEleme
         model={model}
         detail={`It measures ${formatSize(model.unitScale)}.${REMARK_BY_PLAUSIBILITY[getSizePlausibility(model)]}`}
       />
-      <View role="radiogroup" aria-label="Size" style={styles.options}>
+      <View style={styles.field}>
         <Typography variant="label" tone="secondaryText">
           Which size is right?
         </Typography>
-        {options.map(({ label, unitScale }) => (
-          <SizeOption
-            key={label}
-            label={label}
-            sizeText={formatSize(unitScale)}
-            isSelected={!hasTypedLength && unitScale === selectedScale}
-            onPress={() => selectScale(unitScale)}
-          />
-        ))}
+        <View
+          role="radiogroup"
+          aria-label="Size"
+          style={[styles.options, { backgroundColor: palette.inset }]}
+        >
+          {options.map(({ label, unitScale }) => (
+            <SizeOption
+              key={label}
+              label={label}
+              sizeText={formatSize(unitScale)}
+              isSelected={!hasTypedLength && unitScale === selectedScale}
+              onPress={() => selectScale(unitScale)}
+            />
+          ))}
+        </View>
       </View>
       <TextField
         label={`Or type its real ${getReferenceDimension(model.boundsMeters).name}`}
         hint={
           hasTypedLength && 'unitScale' in result
             ? `It will measure ${formatSize(result.unitScale)}.`
-            : `For example, 85 cm or 2' 9"`
+            : undefined
         }
+        placeholder={`For example, 85 cm or 2' 9"`}
         errorMessage={errorMessage}
         value={lengthText}
         maxLength={MAX_LENGTH_TEXT_LENGTH}
@@ -137,5 +146,6 @@ export function SizeCorrectionSheet({ model, onClose }: SizeCorrectionProps): Re
 }
 
 const styles = StyleSheet.create({
-  options: { gap: SPACING.xs },
+  field: { gap: SPACING.xs },
+  options: { borderRadius: RADIUS.control },
 });

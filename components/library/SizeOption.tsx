@@ -27,7 +27,7 @@ export function SizeOption({
       aria-label={`${label}, ${sizeText}`}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.option, { backgroundColor: isSelected ? palette.accent.tint : palette.inset }]}
+      style={[styles.option, isSelected && { backgroundColor: palette.accent.tint }]}
     >
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
@@ -49,7 +49,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    padding: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xxs,
     borderRadius: RADIUS.control,
   },
   text: {

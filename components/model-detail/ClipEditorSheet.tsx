@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Sheet } from '@/components/ui/Sheet';
 import { Typography } from '@/components/ui/Typography';
 import { GUTTER, SPACING } from '@/config/designTokens';
@@ -64,11 +65,7 @@ function ClipForm({ model, onEdit, onSaved }: ClipFormProps): ReactElement {
 
   return (
     <>
-      <ScrollView
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-      >
+      <FormScrollView keyboardDismissMode="interactive" contentContainerStyle={styles.list}>
         <Typography tone="secondaryText">
           {describeTimelines(timelines)} Give each action a name and its times.
         </Typography>
@@ -86,7 +83,7 @@ function ClipForm({ model, onEdit, onSaved }: ClipFormProps): ReactElement {
             onRemove={() => changeDrafts(drafts.filter(({ id }) => id !== draft.id))}
           />
         ))}
-      </ScrollView>
+      </FormScrollView>
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}>
         <ActionButton label="Save clips" isBusy={isRunning} onPress={saveClips} />
       </View>

@@ -13,10 +13,14 @@ interface ModelActions {
   deleteModel(): void;
 }
 
-function describeDeletion({ placementCount, spaceCount }: ModelUsage): string {
-  if (placementCount === 0) return "It has no placements in your Spaces. You can't undo this.";
+function describeUsage({ placementCount, spaceCount, isInDraft }: ModelUsage): string {
+  if (placementCount === 0) {
+    return isInDraft
+      ? 'This also removes it from your unsaved layouts.'
+      : 'It has no placements in your Spaces.';
+  }
   const usage = `${formatCount(placementCount, 'placement')} in ${formatCount(spaceCount, 'Space')}`;
-  return `This also removes its ${usage}. You can't undo this.`;
+  return `This also removes its ${usage}${isInDraft ? ', and those in unsaved layouts' : ''}.`;
 }
 
 export function useModelActions(model: UserModel): ModelActions {
@@ -39,7 +43,7 @@ export function useModelActions(model: UserModel): ModelActions {
   async function deleteModel(): Promise<void> {
     const isConfirmed = await confirmDestructiveAction({
       title: `Delete “${model.name}”?`,
-      message: describeDeletion(models.getUsage(model.id)),
+      message: `${describeUsage(models.getUsage(model.id))} You can't undo this.`,
       confirmLabel: 'Delete',
     });
     if (!isConfirmed) return;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FLOOR_POINTS, openTray, startArSession, tapScene } from '@/__tests__/support/arActions';
-import { createUsdzFile } from '@/__tests__/support/importFixtures';
+import { createSplatFile, createUsdzFile } from '@/__tests__/support/importFixtures';
 import { importFiles, pressModelCard, queryModelCard } from '@/__tests__/support/libraryActions';
 import { seedImport, stageSplat } from '@/__tests__/support/records';
 import { renderApp } from '@/__tests__/support/renderApp';
@@ -31,6 +31,12 @@ describe('ModelTray', () => {
     await pressControl('radio', 'Imported');
 
     expect(screen.getByText('2 of 5 free imports used')).toBeOnTheScreen();
+  });
+
+  it('says where an imported splat scene opens', async () => {
+    await importFiles(services, [createSplatFile()]);
+
+    expect(await screen.findByText(/Splat scenes open from the Library tab/)).toBeOnTheScreen();
   });
 
   it('omits object capture', async () => {
