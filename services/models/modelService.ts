@@ -23,7 +23,7 @@ const BUILT_IN_MODELS = [...FURNITURE_CATALOG, ...SPLAT_CATALOG].map((entry): Bu
 const BUILT_IN_MODEL_BY_ID = new Map(BUILT_IN_MODELS.map((model) => [model.id, model]));
 
 export function createModelService(
-  { repositories: { models, spaces }, fileStore, runMutation, createId }: ServiceContext,
+  { repositories: { models, spaces, drafts }, fileStore, runMutation, createId }: ServiceContext,
   entitlement: EntitlementService,
 ): ModelService {
   function getModel(modelId: string): Model | undefined {
@@ -44,7 +44,7 @@ export function createModelService(
 
   function getUniqueName(name: string, modelId: string): string {
     const otherModels = models.getRecords().filter((model) => model.id !== modelId);
-    const existingNames = otherModels.map((model) => model.name);
+    const existingNames = [...BUILT_IN_MODELS, ...otherModels].map((model) => model.name);
     return createUniqueName(normalizeName(name) || DEFAULT_MODEL_NAME, existingNames);
   }
 
@@ -85,7 +85,7 @@ export function createModelService(
     ]),
     getModel,
     getModelUri,
-    getUsage: (modelId) => countPlacements(modelId, spaces.getRecords()),
+    getUsage: (modelId) => countPlacements(modelId, spaces.getRecords(), drafts.getRecords()),
     canImportModel,
 
     addModel: (name, source, staged) =>

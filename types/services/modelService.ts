@@ -3,8 +3,10 @@ import type { StagedModel } from '../stagedModel';
 import type { Subscribable } from '../subscription';
 
 export interface ModelUsage {
+  /** In Spaces only. */
   placementCount: number;
   spaceCount: number;
+  isInDraft: boolean;
 }
 
 export interface ModelService extends Subscribable {

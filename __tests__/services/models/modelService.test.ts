@@ -69,6 +69,7 @@ describe('getModelUri', () => {
 describe('addModel', () => {
   it.each([
     ['vase', 'vase (2)'],
+    ['Armchair', 'Armchair (2)'],
     ['x'.repeat(50), 'x'.repeat(40)],
     [' ', 'Untitled model'],
   ])('stores the name "%s" as "%s"', async (name, expectedName) => {
@@ -231,7 +232,11 @@ describe('a model that is placed in two Spaces and a draft', () => {
   }
 
   it('getUsage counts the placements in Spaces', () => {
-    expect(services.models.getUsage(modelId)).toEqual({ placementCount: 3, spaceCount: 2 });
+    expect(services.models.getUsage(modelId)).toEqual({
+      placementCount: 3,
+      spaceCount: 2,
+      isInDraft: true,
+    });
   });
 
   it('deleteModel removes its placements and no others', async () => {
