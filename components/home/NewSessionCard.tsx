@@ -56,8 +56,8 @@ export function NewSessionCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'center', overflow: 'hidden', padding: 20, borderRadius: RADIUS.card },
-  text: { width: '56%', gap: 2 },
+  card: { justifyContent: 'center', overflow: 'hidden', borderRadius: RADIUS.card },
+  text: { width: '50%', gap: 2, margin: 20 },
   plusTile: {
     width: 44,
     height: 44,
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     right: 0,
     width: '58%',
     maxWidth: 220,
+    maxHeight: 220,
     aspectRatio: 1,
   },
   rings: { position: 'absolute', top: '-20%', left: '-20%' },
