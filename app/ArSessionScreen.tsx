@@ -1,6 +1,4 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BlockedScreen } from '@/components/ar/BlockedScreen';
@@ -9,8 +7,7 @@ import { MESSAGE_BY_FAILURE_REASON } from '@/components/ar/failureMessages';
 import { SceneView } from '@/components/ar/SceneView';
 import { SessionOverlay } from '@/components/ar/SessionOverlay';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { CameraPalette } from '@/components/ui/CameraPalette';
-import { CAMERA_PALETTE } from '@/config/designTokens';
+import { CameraFrame } from '@/components/ui/CameraFrame';
 import { ArSessionContext } from '@/contexts/ArSessionContext';
 import { useRunningSession } from '@/hooks/ar/useRunningSession';
 import { useServices } from '@/hooks/useServices';
@@ -37,13 +34,10 @@ function RunningSession(props: ArSessionScreenProps): ReactElement {
 
   return (
     <ArSessionContext value={session}>
-      <CameraPalette>
-        <View style={styles.screen}>
-          <StatusBar style="light" />
-          <SceneView />
-          <SessionOverlay onClose={props.navigation.goBack} />
-        </View>
-      </CameraPalette>
+      <CameraFrame>
+        <SceneView />
+        <SessionOverlay onClose={props.navigation.goBack} />
+      </CameraFrame>
     </ArSessionContext>
   );
 }
@@ -57,7 +51,3 @@ export function ArSessionScreen(props: ArSessionScreenProps): ReactElement {
     </CameraGate>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: CAMERA_PALETTE.screen },
-});

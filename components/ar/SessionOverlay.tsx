@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { GUTTER, SPACING } from '@/config/designTokens';
+import { CameraOverlay } from '@/components/ui/CameraOverlay';
 import { useLayoutState, useSessionState } from '@/hooks/ar/useArSession';
 import { useStores } from '@/hooks/useStores';
 import { ADVICE_BY_PROBLEM } from '@/services/ar/trackingAdvice';
@@ -31,15 +29,13 @@ function TopNotices(): ReactElement | null {
   const phase = useSessionState((state) => state.phase);
   const isSelectTool = useSessionState((state) => state.tool.name === 'select');
   const hasSelection = useLayoutState((layout) => layout.selectedItemId !== null);
-  // A toast appears in the same position.
-  const hasToast = useStore(useStores().toastStore, (state) => state.toast !== null);
   if (phase !== 'editing' && phase !== 'aligning') return null;
   return (
-    <View style={[styles.column, hasToast && styles.invisible]}>
+    <>
       <TrackingNotice />
       <UnrestoredItemsNotice />
       {hasSelection && isSelectTool && <GestureHint />}
-    </View>
+    </>
   );
 }
 
@@ -55,42 +51,26 @@ function PhasePanel(): ReactElement | null {
   return phase === 'aligning' ? <AlignmentPanel /> : null;
 }
 
-/** Everything that is drawn over the camera. Touches between the controls reach the scene. */
+/** Everything that is drawn over the camera. */
 export function SessionOverlay({ onClose }: { onClose(): void }): ReactElement {
-  const insets = useSafeAreaInsets();
-  const insetStyle = {
-    paddingTop: insets.top + SPACING.xs,
-    paddingBottom: Math.max(insets.bottom, SPACING.sm),
-  };
+  // A toast appears in the position of the notices.
+  const hasToast = useStore(useStores().toastStore, (state) => state.toast !== null);
+
   return (
     <>
       <SessionCoaching />
-      <View style={[styles.overlay, insetStyle]}>
-        <SessionTopBar onClose={onClose} />
-        <TopNotices />
-        <View style={[styles.column, styles.bottomColumn]}>
-          <PhasePanel />
-          <EditingControls />
-        </View>
-      </View>
+      <CameraOverlay
+        topBar={<SessionTopBar onClose={onClose} />}
+        notices={<TopNotices />}
+        areNoticesHidden={hasToast}
+        bottomControls={
+          <>
+            <PhasePanel />
+            <EditingControls />
+          </>
+        }
+        maxColumnWidth={MAX_PANEL_WIDTH}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: {
-    ...StyleSheet.absoluteFill,
-    gap: SPACING.xs,
-    paddingHorizontal: GUTTER,
-    pointerEvents: 'box-none',
-  },
-  column: {
-    width: '100%',
-    maxWidth: MAX_PANEL_WIDTH,
-    alignSelf: 'center',
-    gap: SPACING.xs,
-    pointerEvents: 'box-none',
-  },
-  invisible: { opacity: 0, pointerEvents: 'none' },
-  bottomColumn: { flex: 1, justifyContent: 'flex-end' },
-});

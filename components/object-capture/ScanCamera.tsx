@@ -1,11 +1,10 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CameraPalette } from '@/components/ui/CameraPalette';
+import { CameraFrame } from '@/components/ui/CameraFrame';
 import { IconButton } from '@/components/ui/IconButton';
-import { CAMERA_PALETTE, GUTTER, MAX_CONTENT_WIDTH, SPACING } from '@/config/designTokens';
+import { GUTTER, MAX_CONTENT_WIDTH, SPACING } from '@/config/designTokens';
 import { useServices } from '@/hooks/useServices';
 import { getFeedbackMessage } from '@/services/object-capture/scanGuidance';
 import type { ScanProgress } from '@/services/object-capture/scanProgress';
@@ -28,32 +27,29 @@ export function ScanCamera({ progress, onClose }: ScanCameraProps): ReactElement
     paddingBottom: Math.max(insets.bottom, SPACING.md),
   };
   return (
-    <CameraPalette>
-      <StatusBar style="light" />
-      <View style={styles.screen}>
-        <ObjectCaptureView style={StyleSheet.absoluteFill} />
-        <View style={[styles.overlay, padding]}>
-          <View style={styles.header}>
-            <IconButton icon="close" label="Close" onPress={() => onClose()} />
-            {progress.isTrackingNormal && <ScanStatusCard progress={progress} />}
-          </View>
-          {progress.isTrackingNormal && <ScanFeedbackPill message={getFeedbackMessage(progress)} />}
-          <View style={styles.controls}>
-            <ScanControls progress={progress} />
-          </View>
+    <CameraFrame>
+      <ObjectCaptureView style={StyleSheet.absoluteFill} />
+      <View style={[styles.overlay, padding]}>
+        <View style={styles.header}>
+          <IconButton icon="close" label="Close" onPress={() => onClose()} />
+          {progress.isTrackingNormal && <ScanStatusCard progress={progress} />}
+        </View>
+        {progress.isTrackingNormal && <ScanFeedbackPill message={getFeedbackMessage(progress)} />}
+        <View style={styles.controls}>
+          <ScanControls progress={progress} />
         </View>
       </View>
-    </CameraPalette>
+    </CameraFrame>
   );
 }
 
 // 'box-none' lets a drag reach the handles of the bounding box below the overlay.
 const styles = StyleSheet.create({
-  screen: { flex: 1, alignItems: 'center', backgroundColor: CAMERA_PALETTE.screen },
   overlay: {
     flex: 1,
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
     gap: SPACING.xs,
     paddingHorizontal: GUTTER,
     pointerEvents: 'box-none',
