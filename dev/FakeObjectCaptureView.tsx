@@ -63,7 +63,7 @@ function TableScene(): ReactElement {
   );
 }
 
-function BoundingBox(): ReactElement {
+function DetectionBox(): ReactElement {
   return (
     <G stroke="#FFFFFF" strokeLinejoin="round" fill="none">
       <Path
@@ -121,7 +121,7 @@ export function createFakeObjectCaptureView(
           {status?.state === 'ready' && (
             <Circle cx={195} cy={400} r={7} fill="#FFFFFF" stroke="#00000040" strokeWidth={3} />
           )}
-          {status?.state === 'detecting' && <BoundingBox />}
+          {status?.state === 'detecting' && <DetectionBox />}
           {status?.state === 'capturing' && <CoverageDial status={status} />}
         </Svg>
       </View>

@@ -10,7 +10,7 @@ import type { ScanStatus } from '@/types/objectCapture';
 import type { AppServices } from '@/types/services/appServices';
 
 /** In order. 'failed' can follow scanning, processing and saving, and leads back to scanning. */
-export type CapturePhase =
+export type ObjectCapturePhase =
   | { name: 'tips' }
   | { name: 'scanning'; progress: ScanProgress }
   | { name: 'processing'; fraction: number }
@@ -18,7 +18,7 @@ export type CapturePhase =
   | { name: 'failed'; error: unknown };
 
 export interface ObjectCaptureState {
-  phase: CapturePhase;
+  phase: ObjectCapturePhase;
   /** In 'tips' or 'failed'. Resolves when the phase is 'naming' or 'failed', or after a discard. */
   startCapture(): Promise<void>;
   /** In 'naming'. If storage is known to be low, it rejects and keeps the model for a retry. */
@@ -27,7 +27,7 @@ export interface ObjectCaptureState {
   discardCapture(): void;
 }
 
-export function hasUnsavedScan(phase: CapturePhase): boolean {
+export function hasUnsavedScan(phase: ObjectCapturePhase): boolean {
   if (phase.name === 'scanning') return phase.progress.imageCount > 0;
   return phase.name === 'processing' || phase.name === 'naming';
 }

@@ -47,7 +47,7 @@ export function MeasurePanel({ line, isComplete }: MeasurePanelProps): ReactElem
       {isComplete ? (
         <ActionButton label="Measure again" variant="secondary" onPress={tools.startMeasuring} />
       ) : (
-        <ActionButton label={`Set ${pointName}`} onPress={() => tools.addMeasurementPoint()} />
+        <ActionButton label={`Set ${pointName}`} onPress={() => tools.setMeasurementEndpoint()} />
       )}
     </ControlPanel>
   );

@@ -10,9 +10,9 @@ import { formatCount } from '@/utils/formatting';
 import { RestartButton } from './RestartButton';
 
 const ICON_BY_PROBLEM: Record<TrackingProblem, IconName> = {
-  tooDark: 'bulb',
-  tooFast: 'speedometer',
-  tooPlain: 'scan',
+  insufficientLight: 'bulb',
+  excessiveMotion: 'speedometer',
+  insufficientFeatures: 'scan',
   positionLost: 'locate',
 };
 

@@ -7,8 +7,8 @@ import { SPACING } from '@/config/designTokens';
 import { useHasUnsavedWork, useSessionState } from '@/hooks/ar/useArSession';
 import { useSaveFlow } from '@/hooks/ar/useSaveFlow';
 
+import { MappingStatusPill } from './MappingStatusPill';
 import { SaveSheet } from './SaveSheet';
-import { ScanStatus } from './ScanStatus';
 
 export function SessionTopBar({ onClose }: { onClose(): void }): ReactElement {
   const isEditing = useSessionState((state) => state.phase === 'editing');
@@ -18,7 +18,7 @@ export function SessionTopBar({ onClose }: { onClose(): void }): ReactElement {
   return (
     <View style={styles.bar}>
       <IconButton icon="close" label="Leave AR" onPress={() => onClose()} />
-      {isEditing && <ScanStatus />}
+      {isEditing && <MappingStatusPill />}
       {isEditing && (
         <ActionButton
           label="Save"

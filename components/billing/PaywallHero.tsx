@@ -23,15 +23,13 @@ const MESSAGE_BY_REASON: Record<PaywallReason, string> = {
 /** A shorter screen has no pictures, so that the benefits are visible without scrolling. */
 const MIN_SCREEN_HEIGHT_FOR_PICTURES = 760;
 
-function ModelTile({
-  category,
-  size,
-  angle,
-}: {
+interface CategoryTileProps {
   category: ModelCategory;
   size: number;
   angle: string;
-}): ReactElement {
+}
+
+function CategoryTile({ category, size, angle }: CategoryTileProps): ReactElement {
   const palette = usePalette();
   const entry = FURNITURE_CATALOG.find((candidate) => candidate.category === category);
   return (
@@ -59,9 +57,9 @@ export function PaywallHero({ reason }: { reason: PaywallReason }): ReactElement
     >
       {hasPictures && (
         <View aria-hidden style={styles.pictures}>
-          <ModelTile category="lamps" size={84} angle="-8deg" />
-          <ModelTile category="chairs" size={116} angle="0deg" />
-          <ModelTile category="plants" size={84} angle="8deg" />
+          <CategoryTile category="lamps" size={84} angle="-8deg" />
+          <CategoryTile category="chairs" size={116} angle="0deg" />
+          <CategoryTile category="plants" size={84} angle="8deg" />
         </View>
       )}
       <Typography

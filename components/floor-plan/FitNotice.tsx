@@ -4,7 +4,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useModels, useSettings } from '@/hooks/useStoredData';
 import { checkFit, describeFit, hasConflict } from '@/services/planning/fit';
 import { getFootprint, getFootprints } from '@/services/planning/footprints';
-import { createRoom } from '@/services/planning/room';
+import { extractRoom } from '@/services/planning/room';
 import type { PlacedItem, Surface } from '@/types/space';
 
 import { StatusLine } from './StatusLine';
@@ -20,7 +20,7 @@ interface FitNoticeProps {
 export function FitNotice({ item, items, surfaces }: FitNoticeProps): ReactElement | null {
   const models = useModels();
   const { units } = useSettings();
-  const { walls } = useMemo(() => createRoom(surfaces, items), [surfaces, items]);
+  const { walls } = useMemo(() => extractRoom(surfaces, items), [surfaces, items]);
   const footprints = useMemo(() => getFootprints(items, models), [items, models]);
   const fit = checkFit(getFootprint(item, models), footprints, walls);
   const message = describeFit(fit, units);

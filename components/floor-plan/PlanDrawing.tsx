@@ -59,8 +59,10 @@ const RenderedPlan = memo(function RenderedPlan(props: { viewport: Viewport }): 
           isDragged={footprint.item.id === draggedItemId}
         />
       ))}
-      <ShapeList shapes={tintedFootprints.flatMap((each) => drawConflictTint(each, options))} />
-      <ShapeList shapes={footprints.flatMap((each) => drawItemLabel(each, options))} />
+      <ShapeList
+        shapes={tintedFootprints.flatMap((footprint) => drawConflictTint(footprint, options))}
+      />
+      <ShapeList shapes={footprints.flatMap((footprint) => drawItemLabel(footprint, options))} />
     </Svg>
   );
 });

@@ -9,9 +9,9 @@ import { useServices } from '@/hooks/useServices';
 import { getFeedbackMessage } from '@/services/object-capture/scanGuidance';
 import type { ScanProgress } from '@/services/object-capture/scanProgress';
 
-import { ScanControls } from './ScanControls';
 import { ScanFeedbackPill } from './ScanFeedbackPill';
 import { ScanStatusCard } from './ScanStatusCard';
+import { ScanStepButtons } from './ScanStepButtons';
 
 interface ScanCameraProps {
   progress: ScanProgress;
@@ -36,7 +36,7 @@ export function ScanCamera({ progress, onClose }: ScanCameraProps): ReactElement
         </View>
         {progress.isTrackingNormal && <ScanFeedbackPill message={getFeedbackMessage(progress)} />}
         <View style={styles.controls}>
-          <ScanControls progress={progress} />
+          <ScanStepButtons progress={progress} />
         </View>
       </View>
     </CameraFrame>

@@ -6,8 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { hasErrorCode } from '@/utils/appError';
 import { describeError, type UserMessage } from '@/utils/errorMessages';
-
-import { CapturePage } from './CapturePage';
+import { ScanPage } from './ScanPage';
 
 const SCAN_FAILURE_MESSAGE: UserMessage = {
   title: "That scan didn't work",
@@ -25,7 +24,7 @@ export function ScanFailure({ error, onRetry, onClose }: ScanFailureProps): Reac
   const { title, detail } = isStorageFailure ? describeError(error) : SCAN_FAILURE_MESSAGE;
   useAnnouncement(title);
   return (
-    <CapturePage
+    <ScanPage
       title="Scan an object"
       onClose={onClose}
       footer={<ActionButton label="Try again" icon="refresh" onPress={onRetry} />}
@@ -38,7 +37,7 @@ export function ScanFailure({ error, onRetry, onClose }: ScanFailureProps): Reac
           message={`Nothing from this scan was kept. ${detail}`}
         />
       </View>
-    </CapturePage>
+    </ScanPage>
   );
 }
 

@@ -12,8 +12,7 @@ import type { CapturedObject } from '@/services/object-capture/captureObject';
 import { formatByteCount } from '@/utils/formatting';
 import { getNameLengthError } from '@/utils/names';
 import { formatDimensions } from '@/utils/units';
-
-import { CapturePage } from './CapturePage';
+import { ScanPage } from './ScanPage';
 
 /** Leaves room for the form above the keyboard on an 844-point screen. */
 const PICTURE_SIZE = 152;
@@ -29,7 +28,7 @@ export function ScanNaming({ capturedObject, onSave, onClose }: ScanNamingProps)
   const { stagedModel, thumbnailDataUri } = capturedObject;
   const dimensions = formatDimensions(stagedModel.boundsMeters, units);
   return (
-    <CapturePage title="Name your model" onClose={onClose}>
+    <ScanPage title="Name your model" onClose={onClose}>
       <Panel style={styles.card}>
         {thumbnailDataUri === null ? (
           <IconTile icon="cube" hue="orange" size={PICTURE_SIZE} />
@@ -53,7 +52,7 @@ export function ScanNaming({ capturedObject, onSave, onClose }: ScanNamingProps)
         getNameError={getNameLengthError}
         onSubmit={onSave}
       />
-    </CapturePage>
+    </ScanPage>
   );
 }
 

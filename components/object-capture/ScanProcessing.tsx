@@ -7,8 +7,8 @@ import { SPACING } from '@/config/designTokens';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatPercentage } from '@/utils/formatting';
 
-import { CapturePage } from './CapturePage';
 import { ProcessingRing } from './ProcessingRing';
+import { ScanPage } from './ScanPage';
 
 const TITLE = 'Building your model';
 
@@ -20,7 +20,7 @@ interface ScanProcessingProps {
 export function ScanProcessing({ fraction, onClose }: ScanProcessingProps): ReactElement {
   useAnnouncement(TITLE);
   return (
-    <CapturePage
+    <ScanPage
       title={TITLE}
       onClose={onClose}
       footer={<ActionButton label="Cancel" variant="card" onPress={() => onClose()} />}
@@ -34,7 +34,7 @@ export function ScanProcessing({ fraction, onClose }: ScanProcessingProps): Reac
           This takes a few minutes. Keep Roomtack open until it finishes.
         </Typography>
       </View>
-    </CapturePage>
+    </ScanPage>
   );
 }
 

@@ -7,8 +7,8 @@ import { Panel } from '@/components/ui/Panel';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/config/designTokens';
 
-import { CapturePage } from './CapturePage';
 import { OrbitIllustration } from './OrbitIllustration';
+import { ScanPage } from './ScanPage';
 
 interface ScanTipsProps {
   onStart(): void;
@@ -17,7 +17,7 @@ interface ScanTipsProps {
 
 export function ScanTips({ onStart, onClose }: ScanTipsProps): ReactElement {
   return (
-    <CapturePage
+    <ScanPage
       title="Scan an object"
       onClose={onClose}
       footer={<ActionButton label="Start scanning" icon="scan" onPress={onStart} />}
@@ -46,7 +46,7 @@ export function ScanTips({ onStart, onClose }: ScanTipsProps): ReactElement {
       <Typography variant="footnote" tone="secondaryText" isCentered>
         The photos never leave this device.
       </Typography>
-    </CapturePage>
+    </ScanPage>
   );
 }
 

@@ -5,14 +5,14 @@ import { usePalette } from '@/hooks/usePalette';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-interface IconProps {
+interface GlyphProps {
   name: IconName;
   size?: number;
   color?: string;
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({ name, size = 22, color }: IconProps): ReactElement {
+export function Icon({ name, size = 22, color }: GlyphProps): ReactElement {
   const palette = usePalette();
   return <Ionicons aria-hidden name={name} size={size} color={color ?? palette.text} />;
 }

@@ -3,7 +3,7 @@ import { clone as cloneWithSkeletons } from 'three/examples/jsm/utils/SkeletonUt
 
 import type { ModelState } from './frameState';
 import { createContactShadow, createOutline } from './indicators';
-import { replaceMaterials, type LoadedModel } from './loadModel';
+import { replaceMaterials, type LoadedModel } from './loadUsdzModel';
 
 const GHOST_OPACITY = 0.6;
 /** A flatter model, such as a rug, blocks no ambient light. */

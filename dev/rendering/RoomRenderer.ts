@@ -4,12 +4,12 @@ import type { FakeFileStore } from '@/dev/FakeFileStore';
 import { invertPose } from '@/utils/pose';
 
 import { renderScene, type RenderQuality } from './canvas';
-import { createRoom } from './createRoom';
 import type { FrameState, ModelState } from './frameState';
 import { createMeasurementLine, createReticle, createSurfaceIndicator } from './indicators';
 import { createLights } from './lights';
-import { loadModel, type LoadedModel } from './loadModel';
+import { loadUsdzModel, type LoadedModel } from './loadUsdzModel';
 import { ModelNode } from './ModelNode';
+import { createRoomMeshes } from './roomMeshes';
 
 const CEILING_COLOR = '#f3f0ea';
 
@@ -25,14 +25,14 @@ export class RoomRenderer {
 
   constructor(private readonly fileStore: FakeFileStore) {
     this.scene.background = new Color(CEILING_COLOR);
-    this.scene.add(createLights(), createRoom(), this.surfaceIndicator, this.worldRoot);
+    this.scene.add(createLights(), createRoomMeshes(), this.surfaceIndicator, this.worldRoot);
     this.worldRoot.matrixAutoUpdate = false;
     this.camera.matrixAutoUpdate = false;
   }
 
   /** A frame omits the models that this has not loaded. */
   async prepareModel(modelUri: string): Promise<LoadedModel> {
-    const model = this.modelsByUri.get(modelUri) ?? (await loadModel(this.fileStore, modelUri));
+    const model = this.modelsByUri.get(modelUri) ?? (await loadUsdzModel(this.fileStore, modelUri));
     this.modelsByUri.set(modelUri, model);
     return model;
   }

@@ -5,7 +5,7 @@ import type { ModelInspector } from '@/types/modelInspector';
 
 import { createCanvasContext, encodeCanvas, renderScene } from './canvas';
 import { createLights } from './lights';
-import { loadModel, type LoadedModel } from './loadModel';
+import { loadUsdzModel, type LoadedModel } from './loadUsdzModel';
 
 const THUMBNAIL_SIZE_PIXELS = 512;
 
@@ -26,7 +26,7 @@ export function createBrowserModelInspector(fileStore: FakeFileStore): ModelInsp
   return {
     isSupported: true,
     async inspectModel(modelUri) {
-      const { size, timeline } = await loadModel(fileStore, modelUri);
+      const { size, timeline } = await loadUsdzModel(fileStore, modelUri);
       return {
         boundsMeters: size.toArray(),
         timelines:
@@ -34,7 +34,10 @@ export function createBrowserModelInspector(fileStore: FakeFileStore): ModelInsp
       };
     },
     async writeThumbnail(modelUri, outputUri) {
-      await fileStore.writeFile(outputUri, renderThumbnail(await loadModel(fileStore, modelUri)));
+      await fileStore.writeFile(
+        outputUri,
+        renderThumbnail(await loadUsdzModel(fileStore, modelUri)),
+      );
     },
   };
 }

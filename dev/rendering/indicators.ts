@@ -13,7 +13,7 @@ import {
 
 import { FLOOR, TABLETOP, type RoomRectangle } from '@/dev/ar/simulatedRoom';
 
-import { getRectangleCenter, getRectangleSize } from './createRoom';
+import { getRectangleCenter, getRectangleSize } from './roomMeshes';
 import { createTexture, fillCircle } from './roomTextures';
 
 /** Keeps a decal clear of depth fighting with its surface. */

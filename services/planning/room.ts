@@ -46,7 +46,7 @@ function findFloorY(planes: HorizontalPlane[], items: PlacedItem[]): number {
 }
 
 /** `items` give the floor's height when no floor was scanned. */
-export function createRoom(surfaces: Surface[], items: PlacedItem[]): Room {
+export function extractRoom(surfaces: Surface[], items: PlacedItem[]): Room {
   const planes = extractHorizontalPlanes(surfaces);
   const floorY = findFloorY(planes, items);
   return {

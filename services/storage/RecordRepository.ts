@@ -11,7 +11,7 @@ import { Journal, type JournalEntry } from './Journal';
 import type { RecordKind } from './recordKind';
 import { RevisionStore } from './RevisionStore';
 
-export type Stores = Pick<PlatformServices, 'fileStore' | 'keyValueStore'>;
+export type StorageBackends = Pick<PlatformServices, 'fileStore' | 'keyValueStore'>;
 
 /** Adds a temporary file to the write, and returns the path that it will have. */
 export type AttachFile = (temporaryUri: string, extension: string) => string;
@@ -32,7 +32,7 @@ export class RecordRepository<Value> {
 
   /** `removeReferences` is part of each delete, and is repeated at startup until it resolves. */
   constructor(
-    { fileStore, keyValueStore }: Stores,
+    { fileStore, keyValueStore }: StorageBackends,
     private readonly kind: RecordKind<Value>,
     private readonly removeReferences?: (id: string) => Promise<void>,
   ) {

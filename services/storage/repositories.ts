@@ -11,7 +11,7 @@ import type { UserModel } from '@/types/model';
 import type { Settings } from '@/types/settings';
 import type { Draft, Space } from '@/types/space';
 
-import { RecordRepository, type Stores } from './RecordRepository';
+import { RecordRepository, type StorageBackends } from './RecordRepository';
 
 export interface Repositories {
   spaces: RecordRepository<Space>;
@@ -22,7 +22,7 @@ export interface Repositories {
   settings: RecordRepository<Settings>;
 }
 
-export async function loadRepositories(stores: Stores): Promise<Repositories> {
+export async function loadRepositories(stores: StorageBackends): Promise<Repositories> {
   const spaces = new RecordRepository(stores, SPACE_KIND);
   const drafts = new RecordRepository(stores, DRAFT_KIND);
   const captures = new RecordRepository(stores, CAPTURE_KIND);

@@ -17,7 +17,7 @@ export interface ToolActions {
   /** Also clears the current measurement. */
   startMeasuring(): void;
   /** Sets the start, then the end; a third point starts a new measurement. */
-  addMeasurementPoint(point?: ScreenPoint): void;
+  setMeasurementEndpoint(point?: ScreenPoint): void;
   /** Moves the end of an incomplete measurement to the reticle. */
   trackMeasurementEnd(): void;
 }
@@ -51,7 +51,7 @@ export function createToolActions(context: SessionContext): ToolActions {
     haptics.playFeedback('placement');
   }
 
-  async function addMeasurementPoint(point: ScreenPoint): Promise<void> {
+  async function setMeasurementEndpoint(point: ScreenPoint): Promise<void> {
     const position = await findSurfacePosition(context, point);
     const { tool } = sessionStore.getState();
     if (!position || tool.name !== 'measure') return;
@@ -77,8 +77,8 @@ export function createToolActions(context: SessionContext): ToolActions {
     pickModel: (modelId) => void pickModel(modelId).catch(reportError),
     placeModel: (point = getCenter()) => void placeModel(point).catch(reportError),
     startMeasuring: () => openTool({ name: 'measure', line: null, isComplete: false }),
-    addMeasurementPoint: (point = getCenter()) =>
-      void addMeasurementPoint(point).catch(reportError),
+    setMeasurementEndpoint: (point = getCenter()) =>
+      void setMeasurementEndpoint(point).catch(reportError),
     trackMeasurementEnd: () => void trackMeasurementEnd().catch(reportError),
   };
 }

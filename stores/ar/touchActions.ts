@@ -44,7 +44,7 @@ export function createTouchActions(
     }
     if (phase !== 'editing') return;
     if (tool.name === 'place') toolActions.placeModel(point);
-    else if (tool.name === 'measure') toolActions.addMeasurementPoint(point);
+    else if (tool.name === 'measure') toolActions.setMeasurementEndpoint(point);
     else selectItem(await arEngine.findItemAtPoint(point.x, point.y));
   }
 

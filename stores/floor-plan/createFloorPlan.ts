@@ -1,7 +1,7 @@
 import { restoreItemPoses } from '@/services/layout/anchorPoses';
 import { getFootprints } from '@/services/planning/footprints';
 import { findPlanYaw } from '@/services/planning/planBounds';
-import { createRoom } from '@/services/planning/room';
+import { extractRoom } from '@/services/planning/room';
 import { createLayoutStore } from '@/stores/layoutStore';
 import type { AppServices } from '@/types/services/appServices';
 import type { Draft, PlacedItem, Space } from '@/types/space';
@@ -47,7 +47,7 @@ export function createFloorPlan({
   layoutStore.getState().loadItems(items);
   if (draft) layoutStore.getState().markUnsaved();
 
-  const room = createRoom(space.surfaces, items);
+  const room = extractRoom(space.surfaces, items);
   const planYaw = findPlanYaw(room, getFootprints(items, models.getModels()));
   const canvasStore = createCanvasStore(planYaw);
   const context: PlanContext = {

@@ -9,7 +9,7 @@ import { drawRoom } from '@/services/planning/drawing/drawRoom';
 import type { DrawingOptions, Shape } from '@/services/planning/drawing/shapes';
 import { drawRowNumbers } from '@/services/planning/pdf/drawRowNumbers';
 import { createItemSchedule } from '@/services/planning/pdf/itemSchedule';
-import { createRoom } from '@/services/planning/room';
+import { extractRoom } from '@/services/planning/room';
 import type { Surface } from '@/types/space';
 
 const OPTIONS: DrawingOptions = {
@@ -20,7 +20,7 @@ const OPTIONS: DrawingOptions = {
 };
 
 function drawSurfaces(surfaces: Surface[]): Shape[] {
-  return drawRoom(createRoom(surfaces, []), [0, 0, 100, 100], OPTIONS);
+  return drawRoom(extractRoom(surfaces, []), [0, 0, 100, 100], OPTIONS);
 }
 
 function getTextShapes(shapes: Shape[]) {

@@ -5,11 +5,11 @@ import {
 } from '@/__tests__/support/planning';
 import type { Footprint } from '@/services/planning/footprints';
 import { findRestingEdit } from '@/services/planning/planEdits';
-import { createRoom } from '@/services/planning/room';
+import { extractRoom } from '@/services/planning/room';
 import { createPose } from '@/utils/pose';
 
 /** A real table stands at the origin. */
-const ROOM = createRoom([createHorizontalSurface(6, 6), createHorizontalSurface(1, 1, 0.75)], []);
+const ROOM = extractRoom([createHorizontalSurface(6, 6), createHorizontalSurface(1, 1, 0.75)], []);
 
 function createLamp(placement: Placement): Footprint {
   return createBoxFootprint([0.3, 0.5, 0.3], placement);

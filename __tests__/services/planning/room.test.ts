@@ -9,14 +9,14 @@ import {
 } from '@/__tests__/support/planning';
 import { matchNumbers } from '@/__tests__/support/poses';
 import { findPlanYaw, getScanBounds } from '@/services/planning/planBounds';
-import { createRoom } from '@/services/planning/room';
+import { extractRoom } from '@/services/planning/room';
 import type { Surface } from '@/types/space';
 
 const FLOOR = createHorizontalSurface(4, 5);
 
 /** Each wall as [minX, minZ, maxX, maxZ]. */
 function getWallExtents(...surfaces: Surface[]): number[][] {
-  return createRoom([FLOOR, ...surfaces], []).walls.map(([[x1, z1], [x2, z2]]) => [
+  return extractRoom([FLOOR, ...surfaces], []).walls.map(([[x1, z1], [x2, z2]]) => [
     Math.min(x1, x2),
     Math.min(z1, z2),
     Math.max(x1, x2),
@@ -70,7 +70,7 @@ describe('walls', () => {
 
 describe('floor', () => {
   it('is the lowest large plane, even under a larger one', () => {
-    const room = createRoom(
+    const room = extractRoom(
       [createHorizontalSurface(2, 2, 0.5), createHorizontalSurface(1, 1)],
       [],
     );
@@ -79,7 +79,7 @@ describe('floor', () => {
   });
 
   it('is not a small reflection below it', () => {
-    const room = createRoom([FLOOR, createHorizontalSurface(0.5, 0.5, -0.7)], []);
+    const room = extractRoom([FLOOR, createHorizontalSurface(0.5, 0.5, -0.7)], []);
 
     expect(room).toMatchObject({ floorY: 0, floorPlanes: [{ y: 0 }], raisedPlanes: [] });
   });
@@ -87,7 +87,7 @@ describe('floor', () => {
   it('is at the lowest item when nothing was scanned', () => {
     const items = [-0.5, -1.2].map((y) => createCatalogItem('Armchair', { y }));
 
-    expect(createRoom([], items).floorY).toBe(-1.2);
+    expect(extractRoom([], items).floorY).toBe(-1.2);
   });
 });
 
@@ -95,7 +95,7 @@ describe('plan yaw', () => {
   it('squares a room at any rotation', () => {
     fc.assert(
       fc.property(fc.double({ min: -360, max: 360, noNaN: true }), (yawDegrees) => {
-        const room = createRoom(createRoomSurfaces(4, 5, yawDegrees), []);
+        const room = extractRoom(createRoomSurfaces(4, 5, yawDegrees), []);
         const { width, depth } = getScanBounds(room, findPlanYaw(room, []))!;
         expect([width, depth].sort()).toEqual(matchNumbers([4, 5]));
       }),
@@ -103,13 +103,13 @@ describe('plan yaw', () => {
   });
 
   it('is not skewed by one long slanted wall', () => {
-    const room = createRoom([...createRoomSurfaces(4, 5), createWallSurface([0, 0], [6, 2])], []);
+    const room = extractRoom([...createRoomSurfaces(4, 5), createWallSurface([0, 0], [6, 2])], []);
 
     expect(findPlanYaw(room, [])).toBeCloseTo(0);
   });
 
   it('follows the floor outline without walls', () => {
-    const room = createRoom([createHorizontalSurface(4, 5, 0, 0.3)], []);
+    const room = extractRoom([createHorizontalSurface(4, 5, 0, 0.3)], []);
 
     expect(findPlanYaw(room, [createBoxFootprint([1, 1, 1])])).toBeCloseTo(0.3);
   });
@@ -120,6 +120,6 @@ describe('plan yaw', () => {
       createBoxFootprint([2, 1, 1], { yawDegrees: 120 }),
     ];
 
-    expect(findPlanYaw(createRoom([], []), footprints)).toBeCloseTo(Math.PI / 6);
+    expect(findPlanYaw(extractRoom([], []), footprints)).toBeCloseTo(Math.PI / 6);
   });
 });

@@ -72,7 +72,7 @@ function createContext([width, height]: Point2): CanvasRenderingContext2D {
   return context;
 }
 
-async function loadModel(usdzBase64: string): Promise<Object3D> {
+async function loadUsdzModel(usdzBase64: string): Promise<Object3D> {
   const bytes = Uint8Array.from(atob(usdzBase64), (character) => character.charCodeAt(0));
   const model = await new Promise<Object3D>((resolve, reject) => {
     new USDLoader().parse(bytes.buffer, '', resolve, reject);
@@ -166,7 +166,7 @@ function renderTopView(model: Object3D, shadowMaps: ShadowMap[]): string {
 async function renderCatalogImages(
   usdzBase64: string,
 ): Promise<{ thumbnailUrl: string; topViewUrl: string }> {
-  const model = await loadModel(usdzBase64);
+  const model = await loadUsdzModel(usdzBase64);
   const shadowMaps = renderShadowMaps(renderer, model, sampleStudioLights());
   return {
     thumbnailUrl: renderThumbnail(model, shadowMaps),

@@ -74,8 +74,8 @@ export function drawSelection(footprint: Footprint, fit: Fit, options: DrawingOp
 
 export function drawConflicts(footprint: Footprint, fit: Fit, options: DrawingOptions): Shape[] {
   if (!hasConflict(fit)) return [];
-  return [...fit.overlappedFootprints, footprint].flatMap((each) =>
-    drawConflictTint(each, options),
+  return [...fit.overlappedFootprints, footprint].flatMap((tintedFootprint) =>
+    drawConflictTint(tintedFootprint, options),
   );
 }
 

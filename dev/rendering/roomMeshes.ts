@@ -52,7 +52,7 @@ function createPanel(
   );
 }
 
-function createFloor(): Mesh {
+function createFloorMesh(): Mesh {
   const size = getRectangleSize(FLOOR);
   const material = new MeshLambertMaterial({ map: createTexture(size, 320, paintFloor) });
   const floor = new Mesh(new PlaneGeometry(...size).rotateX(-Math.PI / 2), material);
@@ -136,9 +136,9 @@ function createTable(): Group {
 }
 
 /** The picture of the simulated room, in room space. */
-export function createRoom(): Group {
+export function createRoomMeshes(): Group {
   const walls = [0, 1, 2, 3].map(createWall);
   walls[0].add(createWindow().translateX(-1.25).translateY(1.65));
   walls[0].add(createFramedPrint().translateX(0.05).translateY(1.5));
-  return new Group().add(createFloor(), ...walls, createTable());
+  return new Group().add(createFloorMesh(), ...walls, createTable());
 }

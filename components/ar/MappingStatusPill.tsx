@@ -19,7 +19,7 @@ const FRACTION_BY_STATUS: Record<MappingStatus, number> = {
   mapped: 1,
 };
 
-function ScanRing({ isReady }: { isReady: boolean }): ReactElement {
+function MappingProgressRing({ isReady }: { isReady: boolean }): ReactElement {
   const fraction = useSessionState((state) => FRACTION_BY_STATUS[state.mappingStatus]);
   const color = CAMERA_PALETTE[isReady ? 'success' : 'warning'].icon;
   return (
@@ -37,7 +37,7 @@ function ScanRing({ isReady }: { isReady: boolean }): ReactElement {
 }
 
 /** Names the Space, and shows whether enough of the room is scanned to save it. */
-export function ScanStatus(): ReactElement {
+export function MappingStatusPill(): ReactElement {
   const space = useSpace(useSessionState((state) => state.spaceId));
   const isSaved = !useHasUnsavedWork() && space !== undefined;
   const isReady = useSessionState(canSaveWorldMap);
@@ -45,7 +45,7 @@ export function ScanStatus(): ReactElement {
 
   return (
     <View accessible role="status" style={styles.pill}>
-      <ScanRing isReady={isReady} />
+      <MappingProgressRing isReady={isReady} />
       <View style={styles.text}>
         <Typography variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {space?.name ?? 'New Space'}

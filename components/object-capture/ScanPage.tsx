@@ -6,7 +6,7 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { GUTTER, SPACING } from '@/config/designTokens';
 
-interface CapturePageProps {
+interface ScanPageProps {
   title: string;
   onClose(): void;
   /** Stays below the scrolling content. */
@@ -15,7 +15,7 @@ interface CapturePageProps {
 }
 
 /** The frame of each phase that has no camera image. */
-export function CapturePage({ title, onClose, footer, children }: CapturePageProps): ReactElement {
+export function ScanPage({ title, onClose, footer, children }: ScanPageProps): ReactElement {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   return (
     <ScreenFrame>

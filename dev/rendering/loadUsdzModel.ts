@@ -85,7 +85,10 @@ async function parseUsdz(bytes: Uint8Array): Promise<LoadedModel> {
   };
 }
 
-export async function loadModel(fileStore: FakeFileStore, modelUri: string): Promise<LoadedModel> {
+export async function loadUsdzModel(
+  fileStore: FakeFileStore,
+  modelUri: string,
+): Promise<LoadedModel> {
   try {
     return await parseUsdz(await fileStore.readFile(modelUri));
   } catch (cause) {

@@ -11,7 +11,7 @@ import {
   type ScanProgress,
 } from '@/services/object-capture/scanProgress';
 
-export function ScanControls({ progress }: { progress: ScanProgress }): ReactElement | null {
+export function ScanStepButtons({ progress }: { progress: ScanProgress }): ReactElement | null {
   const commands = useScanCommands(progress);
 
   if (progress.state === 'ready') {
