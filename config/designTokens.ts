@@ -93,9 +93,8 @@ export const CAMERA_PALETTE: Palette = {
 };
 
 export const TOAST_BACKGROUND = '#1E293B';
-export const PRO_GRADIENT = ['#667EEA', '#764BA2'] as const;
-/** PRO_GRADIENT with its first stop darkened, so that small white text reaches 4.5:1. */
-export const PRO_TEXT_GRADIENT = ['#5468D8', '#764BA2'] as const;
+/** Small white text reaches 4.5:1 on both stops. */
+export const PRO_GRADIENT = ['#5468D8', '#764BA2'] as const;
 export const BRAND_GRADIENT = ['#1D4ED8', '#3B82F6'] as const;
 /** Behind white text at the bottom of a picture. */
 export const CAPTION_GRADIENT = ['rgba(15, 23, 42, 0)', 'rgba(15, 23, 42, 0.9)'] as const;

@@ -8,7 +8,6 @@ export function createNativeHaptics(haptics: typeof ExpoHaptics): Haptics {
     selection: () => haptics.selectionAsync(),
     snap: () => haptics.impactAsync(haptics.ImpactFeedbackStyle.Rigid),
     success: () => haptics.notificationAsync(haptics.NotificationFeedbackType.Success),
-    warning: () => haptics.notificationAsync(haptics.NotificationFeedbackType.Warning),
   };
   return { playFeedback: (kind) => void playerByKind[kind]() };
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 export interface DialogAction {
   id: string;
   label: string;
-  variant: 'primary' | 'secondary' | 'destructive' | 'destructiveSecondary' | 'plain';
+  variant: 'primary' | 'destructive' | 'destructiveSecondary' | 'plain';
 }
 
 export interface DialogContent {

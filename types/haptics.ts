@@ -1,4 +1,4 @@
-export type HapticKind = 'placement' | 'selection' | 'snap' | 'success' | 'warning';
+export type HapticKind = 'placement' | 'selection' | 'snap' | 'success';
 
 export interface Haptics {
   playFeedback(kind: HapticKind): void;

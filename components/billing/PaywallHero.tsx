@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Typography } from '@/components/ui/Typography';
-import { PRO_TEXT_GRADIENT, RADIUS, SPACING } from '@/config/designTokens';
+import { PRO_GRADIENT, RADIUS, SPACING } from '@/config/designTokens';
 import { FREE_IMPORT_LIMIT, FREE_SPACE_LIMIT } from '@/config/limits';
 import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
 import { usePalette } from '@/hooks/usePalette';
@@ -50,7 +50,7 @@ export function PaywallHero({ reason }: { reason: PaywallReason }): ReactElement
   const hasPictures = useSafeAreaFrame().height >= MIN_SCREEN_HEIGHT_FOR_PICTURES;
   return (
     <LinearGradient
-      colors={PRO_TEXT_GRADIENT}
+      colors={PRO_GRADIENT}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       style={[styles.hero, { paddingTop: insets.top + SPACING.sm }]}

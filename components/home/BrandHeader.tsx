@@ -7,7 +7,7 @@ import logoImage from '@/assets/images/splash-icon.png';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Typography } from '@/components/ui/Typography';
-import { MIN_TOUCH_TARGET, PRO_TEXT_GRADIENT, RADIUS, SPACING } from '@/config/designTokens';
+import { MIN_TOUCH_TARGET, PRO_GRADIENT, RADIUS, SPACING } from '@/config/designTokens';
 import { usePalette } from '@/hooks/usePalette';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useEntitlement } from '@/hooks/useStoredData';
@@ -15,7 +15,7 @@ import { useEntitlement } from '@/hooks/useStoredData';
 function ProPill({ label }: { label: string }): ReactElement {
   const palette = usePalette();
   return (
-    <LinearGradient colors={PRO_TEXT_GRADIENT} start={[0, 0]} end={[1, 1]} style={styles.pill}>
+    <LinearGradient colors={PRO_GRADIENT} start={[0, 0]} end={[1, 1]} style={styles.pill}>
       <Icon name="sparkles" size={13} color={palette.onFill} />
       <Typography variant="label" tone="onFill" maxFontSizeMultiplier={1.3}>
         {label}

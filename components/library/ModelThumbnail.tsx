@@ -12,7 +12,7 @@ import type { Model } from '@/types/model';
 interface ModelThumbnailProps {
   model: Model;
   /** Must give the view a size. */
-  style?: StyleProp<ViewStyle>;
+  style: StyleProp<ViewStyle>;
 }
 
 function getImageSource(model: Model, fileStore: FileStore): AssetModule | ImageSource | null {

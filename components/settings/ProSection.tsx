@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Typography } from '@/components/ui/Typography';
-import { PRO_TEXT_GRADIENT, RADIUS, SPACING } from '@/config/designTokens';
+import { PRO_GRADIENT, RADIUS, SPACING } from '@/config/designTokens';
 import { FREE_IMPORT_LIMIT, FREE_SPACE_LIMIT } from '@/config/limits';
 import { useRestorePurchases } from '@/hooks/billing/useRestorePurchases';
 import { usePalette } from '@/hooks/usePalette';
@@ -27,7 +27,7 @@ interface ProBannerProps {
 function ProBanner({ title, message, trailingIcon }: ProBannerProps): ReactElement {
   const { onFill } = usePalette();
   return (
-    <LinearGradient colors={PRO_TEXT_GRADIENT} start={[0, 0]} end={[1, 1]} style={styles.banner}>
+    <LinearGradient colors={PRO_GRADIENT} start={[0, 0]} end={[1, 1]} style={styles.banner}>
       <Icon name="sparkles" size={26} color={onFill} />
       <View style={styles.bannerText}>
         <Typography variant="headline" tone="onFill">

@@ -12,7 +12,6 @@ interface IconButtonProps extends Omit<PressableScaleProps, 'children'> {
   label: string;
   fill?: 'card' | 'inset' | 'accentFill' | 'none';
   iconColor?: string;
-  size?: number;
 }
 
 export function IconButton({
@@ -20,7 +19,6 @@ export function IconButton({
   label,
   fill = 'card',
   iconColor,
-  size = MIN_TOUCH_TARGET,
   style,
   ...pressableProps
 }: IconButtonProps): ReactElement {
@@ -30,14 +28,20 @@ export function IconButton({
   return (
     <PressableScale
       aria-label={label}
-      style={[styles.button, { width: size, height: size, backgroundColor }, style]}
+      style={[styles.button, { backgroundColor }, style]}
       {...pressableProps}
     >
-      <Icon name={icon} size={size / 2} color={iconColor ?? defaultIconColor} />
+      <Icon name={icon} color={iconColor ?? defaultIconColor} />
     </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  button: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
 });
