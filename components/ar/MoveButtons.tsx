@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { IconName } from '@/components/ui/Icon';
 import { ToolButton } from '@/components/ui/ToolButton';
-import type { NudgeDirection } from '@/services/ar/nudgeOffset';
 
+import type { NudgeDirection } from '@/services/layout/nudgeOffset';
 import { ToolRow } from './ControlPanel';
 
 const NUDGE_BUTTONS: { direction: NudgeDirection; icon: IconName }[] = [

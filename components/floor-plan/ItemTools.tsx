@@ -6,12 +6,9 @@ import { ToolButton } from '@/components/ui/ToolButton';
 import { SPACING } from '@/config/designTokens';
 import { ROTATION_STEP_RADIANS } from '@/config/editing';
 import { useFloorPlan, useFootprints } from '@/hooks/floor-plan/useFloorPlan';
+import { getNudgeOffset } from '@/services/layout/nudgeOffset';
 import type { Footprint } from '@/services/planning/footprints';
-import {
-  findRestingEdit,
-  getPlanNudgeOffset,
-  getSteppedRotation,
-} from '@/services/planning/planEdits';
+import { findRestingEdit, getSteppedRotation } from '@/services/planning/planEdits';
 
 const DIRECTION_LABELS = { away: 'Up', closer: 'Down' };
 const CLOCKWISE_QUARTER_TURN_RADIANS = -Math.PI / 2;
@@ -28,7 +25,7 @@ export function StepTools({ footprint: { item } }: ItemToolsProps): ReactElement
       rotationStep={ROTATION_STEP_RADIANS}
       directionLabels={DIRECTION_LABELS}
       disabled={item.isLocked}
-      onNudge={(direction) => nudgeItem(item.id, getPlanNudgeOffset(direction, planYaw))}
+      onNudge={(direction) => nudgeItem(item.id, getNudgeOffset(direction, planYaw))}
       onRotate={(step) =>
         updateItem(item.id, { rotationY: getSteppedRotation(item, step, planYaw) })
       }

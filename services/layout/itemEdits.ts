@@ -8,6 +8,7 @@ import {
 import type { Matrix4, PlanPoint, Vector3 } from '@/types/geometry';
 import type { PlacedItem } from '@/types/space';
 import { clampNumber } from '@/utils/numbers';
+import { rotatePoint } from '@/utils/planPoints';
 import { getDistance, getPosition, getYaw, replacePosition } from '@/utils/pose';
 
 export type ItemChanges = Partial<Omit<PlacedItem, 'id' | 'modelId' | 'anchorTransform'>>;
@@ -66,7 +67,7 @@ export function findDuplicatePose(
 ): Matrix4 {
   const yaw = getYaw(original.transform) + original.rotationY;
   const spacing = widthMeters * (1 + DUPLICATE_GAP_RATIO);
-  const offset: PlanPoint = [Math.cos(yaw) * spacing, -Math.sin(yaw) * spacing];
+  const offset = rotatePoint([spacing, 0], yaw);
   const occupiedPositions = items
     .filter((item) => item.modelId === original.modelId)
     .map((item) => getPosition(item.transform));

@@ -1,10 +1,7 @@
-import { NUDGE_STEP_METERS } from '@/config/editing';
 import { MAX_HEIGHT_OFFSET_METERS } from '@/config/limits';
-import type { NudgeDirection } from '@/services/ar/nudgeOffset';
 import { addStep } from '@/services/layout/itemEdits';
 import type { PlanPoint } from '@/types/geometry';
 import type { PlacedItem } from '@/types/space';
-import { rotatePoint, scalePoint } from '@/utils/planPoints';
 import { containsPoint } from '@/utils/polygons';
 import { getPosition, getYaw, getYawTowards, replacePosition } from '@/utils/pose';
 
@@ -16,18 +13,6 @@ const SNAP_STEP_RADIANS = Math.PI / 4;
 const SNAP_TOLERANCE_RADIANS = Math.PI / 36;
 /** An item this close to its support already rests on it. */
 const RESTING_TOLERANCE_METERS = 0.05;
-
-const PLAN_DIRECTIONS: Record<NudgeDirection, PlanPoint> = {
-  left: [-1, 0],
-  right: [1, 0],
-  away: [0, -1],
-  closer: [0, 1],
-};
-
-/** One step in world space. 'away' is up on the plan. */
-export function getPlanNudgeOffset(direction: NudgeDirection, planYaw: number): PlanPoint {
-  return rotatePoint(scalePoint(PLAN_DIRECTIONS[direction], NUDGE_STEP_METERS), planYaw);
-}
 
 /** The `rotationY` at which the item is square to the plan. */
 function getSquaredRotation({ transform }: PlacedItem, planYaw: number): number {

@@ -1,6 +1,6 @@
-import type { NudgeDirection } from '@/services/ar/nudgeOffset';
 import { type Alignment, alignItems, getBottomCenter } from '@/services/layout/alignment';
 import { translatePosition } from '@/services/layout/itemEdits';
+import type { NudgeDirection } from '@/services/layout/nudgeOffset';
 import type { Vector3 } from '@/types/geometry';
 import type { Unsubscribe } from '@/types/subscription';
 import { getPosition } from '@/utils/pose';

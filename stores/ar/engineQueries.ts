@@ -1,8 +1,9 @@
-import { getNudgeOffset, type NudgeDirection } from '@/services/ar/nudgeOffset';
 import { applyPoseCorrection, getPoseCorrection } from '@/services/layout/anchorPoses';
+import { getNudgeOffset, type NudgeDirection } from '@/services/layout/nudgeOffset';
 import { findItem } from '@/stores/layoutStore';
 import type { PlanPoint, ScreenPoint, Vector3 } from '@/types/geometry';
 
+import { getSegmentYaw, projectToPlan, type Segment } from '@/utils/planPoints';
 import type { SessionContext } from './sessionStore';
 
 /** Per matrix element: a millimeter, or about 0.06°. Smaller differences are rounding. */
@@ -43,6 +44,10 @@ export async function refreshSurfaces({ services, sessionStore }: SessionContext
   sessionStore.setState({ surfaces: await services.arEngine.getSurfaces() });
 }
 
+/**
+ * One step as the user faces. The rays pass through the middle of the view's left and right edges:
+ * unlike the forward ray, they give a heading when the camera points straight down.
+ */
 export async function findNudgeOffset(
   { services: { arEngine }, sessionStore }: SessionContext,
   direction: NudgeDirection,
@@ -50,5 +55,11 @@ export async function findNudgeOffset(
   const { width, height } = sessionStore.getState().viewSize;
   const leftRay = await arEngine.getScreenRay(0, height / 2);
   const rightRay = await arEngine.getScreenRay(width, height / 2);
-  return leftRay && rightRay ? getNudgeOffset(direction, leftRay, rightRay) : [0, 0];
+  if (!leftRay || !rightRay) return [0, 0];
+
+  const rightwardAxis: Segment = [
+    projectToPlan(leftRay.direction),
+    projectToPlan(rightRay.direction),
+  ];
+  return getNudgeOffset(direction, getSegmentYaw(rightwardAxis));
 }

@@ -1,4 +1,4 @@
-import type { NudgeDirection } from '@/services/ar/nudgeOffset';
+import type { NudgeDirection } from '@/services/layout/nudgeOffset';
 import { findItem, type LayoutState } from '@/stores/layoutStore';
 import type { ItemAdjustments } from '@/types/arEngine';
 import type { PlacedItem } from '@/types/space';
