@@ -8,7 +8,7 @@ export interface UserMessage {
   detail: string;
 }
 
-const MESSAGE_BY_CODE: Record<AppErrorCode, UserMessage> = {
+export const MESSAGE_BY_ERROR_CODE: Record<AppErrorCode, UserMessage> = {
   cancelled: { title: 'Cancelled', detail: 'Nothing was added.' },
   fileTooLarge: {
     title: 'This file is too large',
@@ -53,6 +53,6 @@ const UNEXPECTED_ERROR_MESSAGE: UserMessage = {
 
 export function describeError(error: unknown): UserMessage {
   if (!(error instanceof AppError)) return UNEXPECTED_ERROR_MESSAGE;
-  const { title, detail } = MESSAGE_BY_CODE[error.code];
+  const { title, detail } = MESSAGE_BY_ERROR_CODE[error.code];
   return { title, detail: error.userDetail ?? detail };
 }

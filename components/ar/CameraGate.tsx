@@ -5,9 +5,9 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { CAMERA_PALETTE } from '@/config/designTokens';
 import { useCameraPermission } from '@/hooks/ar/useCameraPermission';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useServices } from '@/hooks/useServices';
 
 import { BlockedScreen } from './BlockedScreen';
+import { OpenSettingsButton } from './OpenSettingsButton';
 
 interface CameraGateProps {
   /** Mounted only once camera access is granted. */
@@ -16,7 +16,6 @@ interface CameraGateProps {
 }
 
 export function CameraGate({ children, onClose }: CameraGateProps): ReactNode {
-  const { permissions } = useServices();
   const { status, requestAccess } = useCameraPermission();
   const { runAction } = useAsyncAction();
 
@@ -42,10 +41,7 @@ export function CameraGate({ children, onClose }: CameraGateProps): ReactNode {
       message="Roomtack needs the camera to find surfaces in your room. Turn on Camera in Settings, then come back."
       onClose={onClose}
     >
-      <ActionButton
-        label="Open Settings"
-        onPress={() => runAction(() => permissions.openSystemSettings())}
-      />
+      <OpenSettingsButton />
     </BlockedScreen>
   );
 }

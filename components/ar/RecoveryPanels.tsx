@@ -5,15 +5,14 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { useArSession, useSessionState } from '@/hooks/ar/useArSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useServices } from '@/hooks/useServices';
 import type { FailureReason } from '@/services/ar/sessionReducer';
 import type { UserMessage } from '@/utils/errorMessages';
 
 import { ControlPanel, PanelHeader } from './ControlPanel';
-import { MESSAGE_BY_FAILURE_REASON } from './failureMessages';
+import { INTERRUPTION_MESSAGE, MESSAGE_BY_FAILURE_REASON } from './failureMessages';
 import { TILE_SIZE } from './ModelTile';
+import { OpenSettingsButton } from './OpenSettingsButton';
 import { RestartButton } from './RestartButton';
 
 function NoticePanel({
@@ -56,9 +55,7 @@ function RestartOptions({ isPrimary }: { isPrimary: boolean }): ReactElement {
 }
 
 export function InterruptionPanel(): ReactElement {
-  return (
-    <NoticePanel icon="pause" title="AR is paused" detail="It continues when the camera is back." />
-  );
+  return <NoticePanel icon="pause" {...INTERRUPTION_MESSAGE} />;
 }
 
 export function TimeoutPanel(): ReactElement {
@@ -76,21 +73,14 @@ export function TimeoutPanel(): ReactElement {
 }
 
 export function FailurePanel({ reason }: { reason: FailureReason }): ReactElement {
-  const { permissions } = useServices();
   const { retryRelocalization } = useArSession().tracking;
-  const { runAction } = useAsyncAction();
   const isOpening = useSessionState((state) => state.anchoring === 'awaitingWorldMap');
   const canRetry = isOpening && reason === 'sessionError';
   const needsSettings = reason === 'cameraUnauthorized';
   return (
     <NoticePanel icon="alert-circle" {...MESSAGE_BY_FAILURE_REASON[reason]}>
       {canRetry && <ActionButton label="Retry" onPress={retryRelocalization} />}
-      {needsSettings && (
-        <ActionButton
-          label="Open Settings"
-          onPress={() => runAction(() => permissions.openSystemSettings())}
-        />
-      )}
+      {needsSettings && <OpenSettingsButton />}
       <RestartOptions isPrimary={!canRetry && !needsSettings} />
     </NoticePanel>
   );

@@ -1,10 +1,14 @@
 import type { FailureReason } from '@/services/ar/sessionReducer';
-import { AppError } from '@/utils/appError';
-import { describeError, type UserMessage } from '@/utils/errorMessages';
+import { MESSAGE_BY_ERROR_CODE, type UserMessage } from '@/utils/errorMessages';
 
 export const MESSAGE_BY_FAILURE_REASON: Record<FailureReason, UserMessage> = {
-  unsupportedDevice: describeError(new AppError('unsupportedDevice', 'start() rejected')),
-  unreadableWorldMap: describeError(new AppError('unreadableWorldMap', 'loadWorldMap() rejected')),
+  unsupportedDevice: MESSAGE_BY_ERROR_CODE.unsupportedDevice,
+  unreadableWorldMap: MESSAGE_BY_ERROR_CODE.unreadableWorldMap,
   cameraUnauthorized: { title: 'Camera access is off', detail: 'Turn on Camera in Settings.' },
   sessionError: { title: 'The camera stopped', detail: 'Nothing was lost.' },
+};
+
+export const INTERRUPTION_MESSAGE: UserMessage = {
+  title: 'AR is paused',
+  detail: 'It continues when the camera is back.',
 };

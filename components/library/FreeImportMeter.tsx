@@ -9,9 +9,10 @@ import { SPACING } from '@/config/designTokens';
 import { FREE_IMPORT_LIMIT } from '@/config/limits';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useEntitlement, useModels } from '@/hooks/useStoredData';
+import { countImportedModels } from '@/services/models/importLimit';
 
 export function FreeImportMeter(): ReactElement | null {
-  const importCount = useModels().filter((model) => model.source === 'imported').length;
+  const importCount = countImportedModels(useModels());
   const { hasFreeLimits } = useEntitlement();
   const { requestPro } = usePaywall();
   if (!hasFreeLimits) return null;

@@ -16,6 +16,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useEntitlement, useModels, useSpaces } from '@/hooks/useStoredData';
 
+import { countImportedModels } from '@/services/models/importLimit';
 import { SettingsSection } from './SettingsSection';
 
 interface ProBannerProps {
@@ -65,7 +66,7 @@ function FreeTierStatus(): ReactElement {
   const { hasFailedVerification } = useEntitlement();
   const { requestPro } = usePaywall();
   const spaceCount = useSpaces().length;
-  const importCount = useModels().filter(({ source }) => source === 'imported').length;
+  const importCount = countImportedModels(useModels());
   const title = hasFailedVerification ? "Pro couldn't be verified" : 'Upgrade to Pro';
   const message = hasFailedVerification
     ? 'Everything you made is safe. Restore your purchase to add more.'

@@ -1,4 +1,5 @@
-import { FREE_IMPORT_LIMIT, MAX_RENDERED_SPLAT_COUNT } from '@/config/limits';
+import { MAX_RENDERED_SPLAT_COUNT } from '@/config/limits';
+import { createImportLimitError } from '@/services/models/importLimit';
 import { ROW_BYTE_LENGTH } from '@/services/splat/splatRows';
 import { stageSplatModel } from '@/services/splat/stageSplatModel';
 import { stageUsdzModel } from '@/services/usdz/stageUsdzModel';
@@ -6,7 +7,6 @@ import type { ExternalFile } from '@/types/externalFiles';
 import type { UserModel } from '@/types/model';
 import type { AppServices } from '@/types/services/appServices';
 import type { StagedModel, StagingRequest } from '@/types/stagedModel';
-import { AppError } from '@/utils/appError';
 import { throwIfCancelled } from '@/utils/cancellation';
 import { getModelName } from '@/utils/modelFileNames';
 
@@ -40,9 +40,7 @@ export async function importFile(
     const extension = checkImportableFile(file);
 
     if (!models.canImportModel()) await requestUpgrade();
-    if (!models.canImportModel()) {
-      throw new AppError('importLimit', `FREE_IMPORT_LIMIT ${FREE_IMPORT_LIMIT} is reached`);
-    }
+    if (!models.canImportModel()) throw createImportLimitError();
 
     const request = { fileUri: file.uri, extension, onProgress, signal };
     const stagedModel = await stageModel(services, request);

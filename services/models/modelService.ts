@@ -10,6 +10,7 @@ import type { StagedModel } from '@/types/stagedModel';
 import { AppError } from '@/utils/appError';
 import { createUniqueName, getNameLengthError, normalizeName } from '@/utils/names';
 
+import { countImportedModels, createImportLimitError } from './importLimit';
 import { countPlacements } from './placements';
 import { createUserModel } from './userModel';
 
@@ -38,8 +39,8 @@ export function createModelService(
   }
 
   function canImportModel(): boolean {
-    const importedModels = models.getRecords().filter((model) => model.source === 'imported');
-    return !entitlement.hasFreeLimits() || importedModels.length < FREE_IMPORT_LIMIT;
+    const importCount = countImportedModels(models.getRecords());
+    return !entitlement.hasFreeLimits() || importCount < FREE_IMPORT_LIMIT;
   }
 
   function getUniqueName(name: string, modelId: string): string {
@@ -56,9 +57,7 @@ export function createModelService(
     if (source === 'captured' && !entitlement.hasProFeatures()) {
       throw new AppError('proRequired', 'source "captured" requires Pro');
     }
-    if (source === 'imported' && !canImportModel()) {
-      throw new AppError('importLimit', `FREE_IMPORT_LIMIT ${FREE_IMPORT_LIMIT} is reached`);
-    }
+    if (source === 'imported' && !canImportModel()) throw createImportLimitError();
     const id = createId();
     return models.writeRecord(id, (attachFile) =>
       createUserModel({ id, name: getUniqueName(name, id), source }, staged, attachFile),
