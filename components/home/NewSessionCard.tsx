@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     height: 44,
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: SPACING.xl,
+    marginBottom: SPACING.xxl,
     borderRadius: RADIUS.pill,
     backgroundColor: LIGHT_PALETTE.onFill,
   },
