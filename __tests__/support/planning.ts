@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { glMatrix } from 'gl-matrix';
 
-import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
+import { getCatalogEntry } from '@/dev/preview/sampleContent';
 import { createFootprint, type Footprint } from '@/services/planning/footprints';
 import type { PlanPoint, Vector3 } from '@/types/geometry';
 import type { Model } from '@/types/model';
@@ -32,8 +32,7 @@ export function createCatalogItem(modelName: string, placement: Placement = {}):
 
 export function createCatalogFootprint(modelName: string, placement: Placement = {}): Footprint {
   const item = createCatalogItem(modelName, placement);
-  const entry = FURNITURE_CATALOG.find(({ id }) => id === item.modelId)!;
-  return createFootprint(item, { ...entry, source: 'builtin', unitScale: 1 });
+  return createFootprint(item, { ...getCatalogEntry(modelName), source: 'builtin', unitScale: 1 });
 }
 
 /** An imported model named "Box". `boundsMeters` is its width, height and depth. */

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { strToU8 } from 'fflate';
 
-import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
 import { INITIAL_ROOM_POSE } from '@/dev/ar/SimulatedCamera';
 import type { WorldMap } from '@/dev/ar/worldMapFile';
 import { createCubeUsdz } from '@/dev/createCubeUsdz';
 import { FILE_SIGNATURES } from '@/dev/fileSignatures';
+import { getCatalogEntry } from '@/dev/preview/sampleContent';
+import { createItem } from '@/services/layout/itemEdits';
+import { ROW_BYTE_LENGTH } from '@/services/splat/splatRows';
 import type { Capture, StagedCapture } from '@/types/capture';
 import type { FileStore } from '@/types/fileStore';
 import type { UserModel } from '@/types/model';
@@ -15,30 +17,16 @@ import type { DraftContent } from '@/types/services/draftService';
 import type { Draft, PlacedItem, Space, StagedScan, Surface } from '@/types/space';
 import type { StagedModel } from '@/types/stagedModel';
 
-const SPLAT_ROW_BYTE_COUNT = 32;
+const IDENTITY_POSE = [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1];
 
 export function getBuiltInModelId(name: string): string {
-  const entry = FURNITURE_CATALOG.find((candidate) => candidate.name === name);
-  if (!entry) throw new Error(`No built-in model has the name "${name}"`);
-  return entry.id;
+  return getCatalogEntry(name).id;
 }
 
 /** By default, an armchair at the origin. */
 export function createPlacedItem(overrides: Partial<PlacedItem> = {}): PlacedItem {
-  return {
-    id: randomUUID(),
-    modelId: getBuiltInModelId('Armchair'),
-    transform: [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1],
-    anchorTransform: null,
-    scale: 1,
-    heightOffset: 0,
-    rotationY: 0,
-    activeClip: null,
-    loop: true,
-    isClipPaused: false,
-    isLocked: false,
-    ...overrides,
-  };
+  const item = createItem(randomUUID(), getBuiltInModelId('Armchair'), [...IDENTITY_POSE]);
+  return { ...item, ...overrides };
 }
 
 /** Writes a temporary file and returns its URI. */
@@ -84,7 +72,7 @@ export async function stageModel(
 
 /** A scene of one splat whose bytes are all zero. */
 export async function stageSplat(fileStore: FileStore): Promise<StagedModel> {
-  const bytes = new Uint8Array(SPLAT_ROW_BYTE_COUNT);
+  const bytes = new Uint8Array(ROW_BYTE_LENGTH);
   const cacheUri = await stageFile(fileStore, 'cache', bytes);
   return {
     fileUri: await stageFile(fileStore, 'splat', bytes),

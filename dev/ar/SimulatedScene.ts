@@ -16,9 +16,16 @@ export interface SimulatedItem extends PlaceOptions {
   playback: SimulatedPlayback | null;
 }
 
+type PosedItem = Pick<SimulatedItem, 'transform' | 'heightOffset' | 'rotationY'>;
+
 /** The rigid world pose of the item's pivot, with `rotationY` and `heightOffset` applied. */
-export function getPivotPose(item: SimulatedItem): Matrix4 {
+export function getPivotPose(item: PosedItem): Matrix4 {
   return multiplyPoses(item.transform, createPose([0, item.heightOffset, 0], item.rotationY));
+}
+
+/** The pivot's pose relative to the room, which no change of world space affects. */
+export function getPoseInRoom(item: PosedItem, roomPose: Matrix4): Matrix4 {
+  return multiplyPoses(invertPose(roomPose), getPivotPose(item));
 }
 
 export function getItemCenter(item: SimulatedItem): Vector3 {

@@ -4,13 +4,13 @@ import * as v from 'valibot';
 import type { FakeFileStore } from '@/dev/FakeFileStore';
 import { AppError } from '@/utils/appError';
 
-const PoseSchema = v.pipe(v.array(v.number()), v.length(16));
-const WorldMapSchema = v.object({
-  roomPose: PoseSchema,
-  anchors: v.record(v.string(), PoseSchema),
+const poseSchema = v.pipe(v.array(v.number()), v.length(16));
+const worldMapSchema = v.object({
+  roomPose: poseSchema,
+  anchors: v.record(v.string(), poseSchema),
 });
 
-export type WorldMap = v.InferOutput<typeof WorldMapSchema>;
+export type WorldMap = v.InferOutput<typeof worldMapSchema>;
 
 export function writeWorldMap(
   fileStore: FakeFileStore,
@@ -22,7 +22,7 @@ export function writeWorldMap(
 
 export async function readWorldMap(fileStore: FakeFileStore, uri: string): Promise<WorldMap> {
   try {
-    return v.parse(WorldMapSchema, JSON.parse(strFromU8(await fileStore.readFile(uri))));
+    return v.parse(worldMapSchema, JSON.parse(strFromU8(await fileStore.readFile(uri))));
   } catch (cause) {
     throw new AppError('unreadableWorldMap', `${uri} is not a readable world map`, { cause });
   }

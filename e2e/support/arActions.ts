@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getPoseInRoom } from '@/dev/ar/SimulatedScene';
 import type { Matrix4 } from '@/types/geometry';
-import { createPose, invertPose, multiplyPoses } from '@/utils/pose';
 
 import { getSceneItems, getViewportPoint } from './preview';
 import { expect } from './test';
@@ -73,13 +73,9 @@ export async function leaveArSession(page: Page): Promise<void> {
   await getButton(page, 'Leave AR').click();
 }
 
-/** Each item's rendered pose relative to the room, which no change of world space affects. */
 export async function getPosesInRoom(page: Page): Promise<Matrix4[]> {
   const roomPose = await page.evaluate(() => window.preview.services.arEngine.camera.roomPose);
-  return (await getSceneItems(page)).map(({ transform, heightOffset, rotationY }) => {
-    const worldPose = multiplyPoses(transform, createPose([0, heightOffset, 0], rotationY));
-    return multiplyPoses(invertPose(roomPose), worldPose);
-  });
+  return (await getSceneItems(page)).map((item) => getPoseInRoom(item, roomPose));
 }
 
 export async function expectPosesInRoom(page: Page, expectedPoses: Matrix4[]): Promise<void> {

@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import type { PreviewApi } from '@/dev/preview/previewApi';
 import type { SampleDataName } from '@/dev/preview/sampleContent';
+import type { Scenario } from '@/dev/preview/scenario';
 import type { ScreenPoint } from '@/types/geometry';
-
-type Scenario = Parameters<PreviewApi['setScenario']>[0];
 
 /** Covers rendering the sample data with software WebGL. */
 const LAUNCH_TIMEOUT_MS = 180_000;
