@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { STANDARD_PHONE_SIZE } from './dev/phoneMetrics';
-import { findChromium } from './scripts/findChromium';
+import { findChromium, SOFTWARE_WEBGL_FLAGS } from './scripts/chromium';
 
 const STATIC_SERVER_HOST = '127.0.0.1';
 const STATIC_SERVER_PORT = 8099;
@@ -28,7 +28,7 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       // Only WebGL runs on the emulated GPU: compositing the page there is far slower.
-      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
+      args: [...SOFTWARE_WEBGL_FLAGS, '--disable-gpu-compositing'],
     },
   },
   webServer: previewUrl

@@ -1,5 +1,5 @@
 /** A colour for icons, and the pale fill that it sits on. */
-export interface Hue {
+interface Hue {
   icon: string;
   tint: string;
   /** Reaches 4.5:1 on `tint`, `card` and `screen`. */

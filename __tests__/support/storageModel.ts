@@ -20,7 +20,7 @@ export interface StorageSummary {
   captureLabels: string[];
 }
 
-export interface OperationInput {
+interface OperationInput {
   /** Unique, and increasing in sort order. It is the name and the file content of a new record. */
   label: string;
   /** Selects an existing record, modulo their count. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { CAMERA_PALETTE, DARK_PALETTE, RADIUS, SHADOW } from '@/config/designTokens';
 
-export type ShutterAction = 'takePhoto' | 'startRecording' | 'stopRecording';
+type ShutterAction = 'takePhoto' | 'startRecording' | 'stopRecording';
 
 const LABEL_BY_ACTION: Record<ShutterAction, string> = {
   takePhoto: 'Take photo',

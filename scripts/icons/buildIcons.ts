@@ -1,8 +1,7 @@
 import { chromium } from '@playwright/test';
 
 import { BRAND_GRADIENT } from '@/config/designTokens';
-
-import { findChromium } from '../findChromium';
+import { findChromium } from '../chromium';
 
 const OUTPUT_DIRECTORY = 'assets/images';
 

@@ -8,8 +8,7 @@ import { getTrackingProblem, type TrackingProblem } from './trackingAdvice';
  *
  * 'runStarted' enters 'coaching' or 'relocalizing' from any phase, and any phase can fail or stop.
  */
-export type SessionPhase =
-  'coaching' | 'relocalizing' | 'aligning' | 'editing' | 'failed' | 'stopped';
+type SessionPhase = 'coaching' | 'relocalizing' | 'aligning' | 'editing' | 'failed' | 'stopped';
 
 /** Whether the items' poses are in the current world space, or what will bring them there. */
 export type LayoutAnchoring = 'anchored' | 'awaitingWorldMap' | 'awaitingAlignment';

@@ -6,7 +6,7 @@ import { createUniqueName, normalizeName } from '@/utils/names';
 const DEFAULT_CLIP_NAME = 'Animation';
 
 /** One clip per timeline, over its whole duration. */
-export function createDefaultClips(timelines: AnimationTimeline[]): AnimationClip[] {
+function createDefaultClips(timelines: AnimationTimeline[]): AnimationClip[] {
   const clips: AnimationClip[] = [];
   for (const { name, durationSeconds } of timelines) {
     const existingNames = clips.map((clip) => clip.name);

@@ -18,7 +18,7 @@ import type { Footprint } from './footprints';
 /** A smaller clearance is reported as contact. */
 const MIN_CLEARANCE_METERS = 0.01;
 
-export interface Clearance {
+interface Clearance {
   /** Null for a wall. */
   neighbour: Footprint | null;
   /** The shortest horizontal segment to the neighbour. Its length is zero if they touch. */

@@ -2,8 +2,7 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 import { build } from 'esbuild';
-
-import { findChromium } from '../../findChromium';
+import { findChromium, SOFTWARE_WEBGL_FLAGS } from '../../chromium';
 
 export interface ImageRenderer {
   /** Returns WebP files. */
@@ -24,7 +23,7 @@ export async function launchImageRenderer(): Promise<ImageRenderer> {
   });
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+    args: SOFTWARE_WEBGL_FLAGS,
   });
   const page = await browser.newPage();
   await page.addScriptTag({ content: bundle.outputFiles[0].text });

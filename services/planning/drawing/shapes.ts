@@ -42,7 +42,7 @@ export interface TextShape {
 }
 
 /** `transform` maps a square of PICTURE_SIZE, with its corner at the origin, onto the item. */
-export interface PictureShape {
+interface PictureShape {
   kind: 'picture';
   modelId: string;
   asset: AssetModule;

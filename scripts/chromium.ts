@@ -3,6 +3,9 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Makes rendering independent of a GPU. */
+export const SOFTWARE_WEBGL_FLAGS = ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'];
+
 /** Returns CHROMIUM_PATH if it is set, otherwise the first Chromium executable on PATH. */
 export function findChromium(): string {
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
