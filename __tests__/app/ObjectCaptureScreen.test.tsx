@@ -26,14 +26,14 @@ async function openObjectCapture() {
   await pressButton('Scan an object');
 }
 
-async function startCamera() {
+async function openScanCamera() {
   await openObjectCapture();
   await pressButton('Start scanning');
   await advanceTime(CAPTURE_STEP_MS);
 }
 
 async function scanForDuration(durationMs: number) {
-  await startCamera();
+  await openScanCamera();
   await pressButton('Continue');
   await pressButton('Start capture');
   await advanceTime(durationMs);
@@ -89,7 +89,7 @@ describe('entry', () => {
 describe('scanning', () => {
   it('says where to aim when no object is detected', async () => {
     services.objectCapture.isObjectInView = false;
-    await startCamera();
+    await openScanCamera();
 
     await pressButton('Continue');
 
@@ -97,7 +97,7 @@ describe('scanning', () => {
   });
 
   it('returns to aiming on Reset box', async () => {
-    await startCamera();
+    await openScanCamera();
     await pressButton('Continue');
 
     await pressButton('Reset box');
@@ -173,7 +173,7 @@ describe('scanning', () => {
 
 describe('leaving', () => {
   it('asks nothing before the first image', async () => {
-    await startCamera();
+    await openScanCamera();
 
     await pressButton('Close');
 

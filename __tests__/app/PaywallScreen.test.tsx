@@ -24,10 +24,15 @@ function queryPaywall() {
 }
 
 describe('content', () => {
-  it('says why it opened, and lists that benefit first', async () => {
+  it('says why it opened', async () => {
     const paywall = await openPaywall('Scan an object');
 
     expect(paywall.getByText(/turn your own things into 3D models/)).toBeOnTheScreen();
+  });
+
+  it('lists the requested benefit first', async () => {
+    const paywall = await openPaywall('Scan an object');
+
     const benefits = paywall.getAllByText(/^(Unlimited|Object capture|Animation playback)/);
     expect(benefits.map((benefit) => benefit.props.children)).toEqual([
       'Object capture',

@@ -26,13 +26,13 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-async function startScan() {
+async function startCapture() {
   void store.getState().startCapture();
   await jest.runAllTimersAsync();
 }
 
 async function scanFirstPass() {
-  await startScan();
+  await startCapture();
   await services.objectCapture.startDetecting();
   await services.objectCapture.startCapturing();
   await jest.runAllTimersAsync();
@@ -120,7 +120,7 @@ describe('startCapture', () => {
   it('refuses to start with less than SCAN_STORAGE_BYTES available', async () => {
     services.fileStore.availableBytes = SCAN_STORAGE_BYTES - 1;
 
-    await startScan();
+    await startCapture();
 
     expect(store.getState().phase).toMatchObject(LOW_STORAGE_PHASE);
     await expectNoCaptureData();
@@ -153,7 +153,7 @@ describe('startCapture', () => {
     await scanFirstPass();
     const expectedPhase = store.getState().phase;
 
-    await startScan();
+    await startCapture();
 
     expect(store.getState().phase).toBe(expectedPhase);
   });

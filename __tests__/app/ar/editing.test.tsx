@@ -62,13 +62,21 @@ describe('placing', () => {
 });
 
 describe('gestures', () => {
-  it('selects the tapped item, and nothing after a tap beside it', async () => {
+  it('clears the selection on a tap beside the item', async () => {
     const { arEngine } = await renderSessionWithItem();
-    const [{ itemId }] = arEngine.getItems();
 
     await tapScene(WALL_POINT);
+
     expect(arEngine.scene.selectedItemId).toBeNull();
+  });
+
+  it('selects the tapped item', async () => {
+    const { arEngine } = await renderSessionWithItem();
+    const [{ itemId }] = arEngine.getItems();
+    await tapScene(WALL_POINT);
+
     await tapScene(arEngine.getItemScreenPoint(itemId));
+
     expect(arEngine.scene.selectedItemId).toBe(itemId);
   });
 
@@ -114,13 +122,21 @@ describe('gestures', () => {
 });
 
 describe('height slider', () => {
-  it('previews while sliding and commits one undo step', async () => {
+  it('previews the height while sliding', async () => {
     const { arEngine } = await renderSessionWithItem();
 
     await fireSliderEvent('slidingStart', 0);
     await fireSliderEvent('valueChange', 0.4);
+
     expect(arEngine.getItems()).toMatchObject([{ heightOffset: 0.4 }]);
+  });
+
+  it('commits a whole slide as one undo step', async () => {
+    const { arEngine } = await renderSessionWithItem();
+    await fireSliderEvent('slidingStart', 0);
+    await fireSliderEvent('valueChange', 0.4);
     await fireSliderEvent('slidingComplete', 0.8);
+
     await pressButton('Undo');
 
     expect(arEngine.getItems()).toMatchObject([{ heightOffset: 0 }]);
