@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 export interface DialogAction {
   id: string;
   label: string;
-  variant: 'primary' | 'destructive' | 'destructiveSecondary' | 'plain';
+  variant: 'primary' | 'secondary' | 'destructive' | 'destructiveSecondary' | 'plain';
 }
 
 export interface DialogContent {
