@@ -81,7 +81,6 @@ export function ItemTools(props: ItemToolsProps & { onOpenSteps(): void }): Reac
         label="Duplicate"
         disabled={model === undefined}
         onPress={duplicateSelection}
-        style={styles.wideButton}
       />
       <ToolButton
         icon={item.isLocked ? 'lock-closed' : 'lock-open-outline'}
@@ -101,5 +100,4 @@ export function ItemTools(props: ItemToolsProps & { onOpenSteps(): void }): Reac
 // Six tools fit a 320-point screen only by using some of the card's padding.
 const styles = StyleSheet.create({
   toolRow: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
-  wideButton: { minWidth: 58 },
 });

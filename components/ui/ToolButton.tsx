@@ -26,7 +26,7 @@ export function ToolButton({
   return (
     <PressableScale aria-label={label} style={[styles.button, style]} {...pressableProps}>
       <Icon name={icon} color={isDestructive ? palette.danger.icon : palette.text} />
-      <Typography variant="micro" isCentered maxFontSizeMultiplier={1.3}>
+      <Typography variant="micro" isCentered maxFontSizeMultiplier={1.3} style={styles.label}>
         {label}
       </Typography>
     </PressableScale>
@@ -43,4 +43,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
+  // Native text breaks inside a word that is wider than the button.
+  label: { marginHorizontal: -SPACING.xxs },
 });
