@@ -1,4 +1,4 @@
-/** A colour for icons, and the pale fill that it sits on. */
+/** A color for icons, and the pale fill that it sits on. */
 interface Hue {
   icon: string;
   tint: string;

@@ -19,7 +19,7 @@ export const LIGHT_PLAN_COLORS = {
 
 export type PlanColors = typeof LIGHT_PLAN_COLORS;
 
-/** The floor is a mid grey, so that dark wood stays visible on it. */
+/** The floor is a mid gray, so that dark wood stays visible on it. */
 export const DARK_PLAN_COLORS: PlanColors = {
   background: DARK_PALETTE.card,
   grid: 'rgba(255, 255, 255, 0.07)',

@@ -42,7 +42,7 @@ export class FakeArEngine extends SimulatedSession implements ArEngine {
     return [...this.scene.items.values()];
   }
 
-  /** The screen point of the centre of the item's box. */
+  /** The screen point of the center of the item's box. */
   getItemScreenPoint(itemId: string): ScreenPoint {
     const item = this.scene.items.get(itemId);
     if (item === undefined) throw new Error(`The scene has no item with itemId ${itemId}`);

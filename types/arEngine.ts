@@ -134,11 +134,11 @@ export interface ArEngine {
   select(itemId: string | null): Promise<void>;
 
   /**
-   * Shows a translucent model on the surface at the view's centre, with +Z towards the camera.
+   * Shows a translucent model on the surface at the view's center, with +Z towards the camera.
    * Rejects with 'unreadableModel'.
    */
   setPreviewModel(previewModel: PreviewModel | null): Promise<void>;
-  /** Shows the detected horizontal surfaces and a reticle at the view's centre. On after `start`. */
+  /** Shows the detected horizontal surfaces and a reticle at the view's center. On after `start`. */
   setSurfaceIndicatorVisible(isVisible: boolean): Promise<void>;
   setMeasurementLine(line: MeasurementLine | null): Promise<void>;
 

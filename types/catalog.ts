@@ -16,7 +16,7 @@ export type ModelCategory =
 /** The value of an imported asset file. */
 export type AssetModule = number;
 
-/** A built-in model. Its pivot is the bottom centre of its bounds and its front faces +Z. */
+/** A built-in model. Its pivot is the bottom center of its bounds and its front faces +Z. */
 export interface CatalogEntry {
   /** A fixed UUID: stored Spaces refer to it, so it never changes. */
   id: string;

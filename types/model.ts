@@ -34,7 +34,7 @@ export interface SplatMetadata {
   splatCount: number;
   /** Splats in the cache: `splatCount` capped at MAX_RENDERED_SPLAT_COUNT. */
   renderedSplatCount: number;
-  /** Centre of the percentile bounds, in file coordinates. */
+  /** Center of the percentile bounds, in file coordinates. */
   center: Vector3;
 }
 

@@ -51,7 +51,7 @@ export interface ObjectCapture {
 
   /** While idle. Every file is written under `directoryUri`, which the caller deletes. */
   startScan(directoryUri: string): Promise<void>;
-  /** In 'ready'. Resolves with false if no object on a surface is at the view's centre. */
+  /** In 'ready'. Resolves with false if no object on a surface is at the view's center. */
   startDetecting(): Promise<boolean>;
   /** In 'detecting': returns to 'ready'. */
   resetDetection(): Promise<void>;

@@ -9,7 +9,7 @@ export interface UserMessage {
 }
 
 export const MESSAGE_BY_ERROR_CODE: Record<AppErrorCode, UserMessage> = {
-  cancelled: { title: 'Cancelled', detail: 'Nothing was added.' },
+  cancelled: { title: 'Canceled', detail: 'Nothing was added.' },
   fileTooLarge: {
     title: 'This file is too large',
     detail: `Roomtack imports files up to ${formatByteCount(MAX_IMPORT_BYTES)}.`,

@@ -66,7 +66,7 @@ describe(MODEL_DIRECTORY, () => {
   });
 
   it.each(manifest)(
-    '$slug spans boundsMeters from a bottom-centre pivot',
+    '$slug spans boundsMeters from a bottom-center pivot',
     ({ slug, boundsMeters }) => {
       const [width, height, depth] = boundsMeters;
       const expectedLimits = [-width / 2, width / 2, 0, height, -depth / 2, depth / 2];

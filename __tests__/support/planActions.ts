@@ -25,7 +25,7 @@ const CANVAS_SIZE = {
   height: ROOM_DEPTH_METERS * POINTS_PER_METER + 2 * FIT_MARGIN.y,
 };
 
-/** `[right, down]` is in meters from the centre of the canvas, at the initial zoom. */
+/** `[right, down]` is in meters from the center of the canvas, at the initial zoom. */
 export function getCanvasPoint([right, down]: PlanPoint): ScreenPoint {
   return {
     x: CANVAS_SIZE.width / 2 + right * POINTS_PER_METER,

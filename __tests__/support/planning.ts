@@ -68,13 +68,13 @@ export function createWallSurface(start: PlanPoint, end: PlanPoint, topY = 2.5):
   };
 }
 
-/** A rectangle centred on the origin. */
+/** A rectangle centered on the origin. */
 export function createHorizontalSurface(width: number, depth: number, y = 0, yaw = 0): Surface {
   const corners = getCorners({ center: [0, 0], width, depth, yaw });
   return { alignment: 'horizontal', boundary: corners.map(([x, z]) => [x, y, z]) };
 }
 
-/** A floor centred on the origin, and its four walls. */
+/** A floor centered on the origin, and its four walls. */
 export function createRoomSurfaces(width: number, depth: number, yawDegrees = 0): Surface[] {
   const yaw = glMatrix.toRadian(yawDegrees);
   const edges = getEdges(getCorners({ center: [0, 0], width, depth, yaw }));

@@ -15,7 +15,7 @@ interface CoachingOverlayProps {
   advice?: string;
 }
 
-/** Centres itself over its parent, and lets touches through. */
+/** Centers itself over its parent, and lets touches through. */
 export function CoachingOverlay({
   advice = 'Point the camera at the floor or a table.',
 }: CoachingOverlayProps): ReactElement {

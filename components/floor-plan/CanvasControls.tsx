@@ -12,7 +12,7 @@ import { ScaleBar } from './ScaleBar';
 
 const ZOOM_STEP_RATIO = 1.5;
 /** A narrower window, at the default text size, shows the tools as icons. */
-const MIN_LABELLED_TOOLS_WIDTH = 350;
+const MIN_LABELED_TOOLS_WIDTH = 350;
 /** Makes a round button concentric with the canvas's corner. */
 const CONTROL_INSET = RADIUS.sheet - MIN_TOUCH_TARGET / 2;
 
@@ -60,7 +60,7 @@ function ToolChips({ onAddItem }: CanvasControlsProps): ReactElement {
     onPress: isMeasuring ? stopMeasuring : startMeasuring,
   } as const;
 
-  if (width < MIN_LABELLED_TOOLS_WIDTH * fontScale) {
+  if (width < MIN_LABELED_TOOLS_WIDTH * fontScale) {
     return (
       <ButtonGroup>
         <IconButton {...addProps} fill="none" />
@@ -76,7 +76,7 @@ function ToolChips({ onAddItem }: CanvasControlsProps): ReactElement {
   );
 }
 
-/** One group in each corner, which leaves the dimension labels at the edges' centres visible. */
+/** One group in each corner, which leaves the dimension labels at the edges' centers visible. */
 export function CanvasControls({ onAddItem }: CanvasControlsProps): ReactElement {
   const { layoutStore } = useFloorPlan();
   return (

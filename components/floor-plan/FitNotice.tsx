@@ -16,7 +16,7 @@ interface FitNoticeProps {
   surfaces: Surface[];
 }
 
-/** Says what the item overlaps or crosses, or else how far it is from its nearest neighbour. */
+/** Says what the item overlaps or crosses, or else how far it is from its nearest neighbor. */
 export function FitNotice({ item, items, surfaces }: FitNoticeProps): ReactElement | null {
   const models = useModels();
   const { units } = useSettings();

@@ -54,7 +54,7 @@ export function ScanStepButtons({ progress }: { progress: ScanProgress }): React
     return <ActionButton label="Finish" icon="checkmark" onPress={commands.finishScan} />;
   }
   if (!canFinishScan(progress)) return null;
-  // The system's coverage dial occupies the bottom centre.
+  // The system's coverage dial occupies the bottom center.
   return (
     <ActionButton
       label="Finish"

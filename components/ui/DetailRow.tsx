@@ -10,7 +10,7 @@ interface DetailRowProps {
   value: string;
 }
 
-/** One labelled value of a details card. */
+/** One labeled value of a details card. */
 export function DetailRow({ label, value }: DetailRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
     borderWidth: 1.5,
-    // The border colour shows focus.
+    // The border color shows focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
     fontFamily: TEXT_STYLES.body.fontFamily,

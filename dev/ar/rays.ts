@@ -20,7 +20,7 @@ export function transformRay(pose: Matrix4, { origin, direction }: Ray): Ray {
   return createRay(transformPoint(pose, origin), transformPoint(pose, target));
 }
 
-/** The distance to a box whose bottom centre is the origin, or Infinity if the ray misses it. */
+/** The distance to a box whose bottom center is the origin, or Infinity if the ray misses it. */
 export function getDistanceToBox({ origin, direction }: Ray, size: Vector3): number {
   const minCorner = [-size[0] / 2, 0, -size[2] / 2];
   let entryDistance = 0;

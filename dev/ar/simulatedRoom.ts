@@ -2,7 +2,7 @@ import type { Ray, Vector3 } from '@/types/geometry';
 import type { Surface } from '@/types/space';
 import { intersectHorizontalPlane } from '@/utils/pose';
 
-/** A horizontal rectangle in room space, whose origin is the centre of the floor. In meters. */
+/** A horizontal rectangle in room space, whose origin is the center of the floor. In meters. */
 export interface RoomRectangle {
   minX: number;
   maxX: number;

@@ -68,7 +68,7 @@ export const SAMPLE_DATA = {
     ...STANDARD_DATA,
     spaces: {
       Dachgeschosswohnzimmereinrichtungsplan: READING_CORNER,
-      'Grandma and Grandpa’s downstairs parlour': LIVING_ROOM,
+      'Grandma and Grandpa’s downstairs library': LIVING_ROOM,
     },
     imports: {
       'Mid-century chair from the Sunday market': 'Dining chair',

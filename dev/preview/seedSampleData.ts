@@ -19,7 +19,7 @@ import {
 
 const PHOTO_SIZE_PIXELS = 1400;
 const VIDEO_DURATION_MS = 2000;
-/** Centres the furniture, so that a cropped thumbnail shows all of it. */
+/** Centers the furniture, so that a cropped thumbnail shows all of it. */
 const PHOTO_FRAMING = {
   viewSize: { width: 414, height: 736 },
   orientation: { yawDegrees: 12, pitchDegrees: -11 },

@@ -70,7 +70,7 @@ export function createContactShadow(size: Vector3): Mesh {
   return createDecal([size.x * CONTACT_SHADOW_SPREAD, size.z * CONTACT_SHADOW_SPREAD], material);
 }
 
-/** The twelve edges of a box whose bottom centre is the origin. WebGL lines are too thin to see. */
+/** The twelve edges of a box whose bottom center is the origin. WebGL lines are too thin to see. */
 export function createOutline(size: Vector3): Group {
   const thickness = 0.004 + 0.004 * size.length();
   const outline = new Group().translateY(size.y / 2);

@@ -21,7 +21,7 @@ const DEFAULT_METERS_PER_UNIT = 0.01;
 const CRATE_SIGNATURE = 'PXR-USDC';
 
 export interface LoadedModel {
-  /** In meters with +Y up. Its origin is the bottom centre of its bounds. */
+  /** In meters with +Y up. Its origin is the bottom center of its bounds. */
   root: Group;
   size: Vector3;
   /** Every animated track of the file. Its duration is 0 if there are none. */

@@ -35,7 +35,7 @@ test('unsupported device', async ({ page }) => {
 });
 
 test('long names and a missing model file', async ({ page }) => {
-  const spaceName = 'Grandma and Grandpa’s downstairs parlour';
+  const spaceName = 'Grandma and Grandpa’s downstairs library';
   await openApp(page, { data: 'longNames' });
   await openSpace(page, spaceName);
   await pickModel(page, 'Mid-century chair from the Sunday market', 'Imported');

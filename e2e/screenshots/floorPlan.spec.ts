@@ -25,7 +25,7 @@ import {
 import { openApp } from '../support/preview';
 import { test } from '../support/test';
 
-const LONG_NAME = 'Grandma and Grandpa’s downstairs parlour';
+const LONG_NAME = 'Grandma and Grandpa’s downstairs library';
 
 async function openLayout(page: Page, space: Pick<Space, 'name' | 'items' | 'surfaces'>) {
   await replaceStoredSpace(page, space);

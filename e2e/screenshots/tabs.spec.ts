@@ -21,7 +21,7 @@ test('Pro on an unsupported device', async ({ page }) => {
 });
 
 test('Spaces with long names', async ({ page }) => {
-  const spaceName = 'Grandma and Grandpa’s downstairs parlour';
+  const spaceName = 'Grandma and Grandpa’s downstairs library';
   await openApp(page, { data: 'longNames' });
   await captureScreen(page, 'home-long-names');
   await swipeSpace(page, spaceName);

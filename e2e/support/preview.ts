@@ -30,7 +30,7 @@ export async function setScenario(page: Page, scenario: Scenario): Promise<void>
   await page.evaluate((changes) => window.preview.setScenario(changes), scenario);
 }
 
-/** The items in the AR scene, in placement order. `screenPoint` is the centre of an item's box. */
+/** The items in the AR scene, in placement order. `screenPoint` is the center of an item's box. */
 export function getSceneItems(page: Page) {
   return page.evaluate(() => {
     const { arEngine } = window.preview.services;

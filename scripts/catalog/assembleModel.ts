@@ -21,7 +21,7 @@ function translateRig(rig: Rig, offset: Vector3): Rig {
   return { ...rig, joints };
 }
 
-/** Creates the parts and moves the pivot to the bottom centre. Bounds are rounded to 1 mm. */
+/** Creates the parts and moves the pivot to the bottom center. Bounds are rounded to 1 mm. */
 export function assembleModel({
   createParts,
   rig,

@@ -75,12 +75,12 @@ export interface ModelDefinition {
   name: string;
   category: ModelCategory;
   description: string;
-  /** Y is up and the front faces +Z. The build moves the pivot to the bottom centre. */
+  /** Y is up and the front faces +Z. The build moves the pivot to the bottom center. */
   createParts: () => PartTree;
   rig?: Rig;
 }
 
-/** A model whose origin is the bottom centre of its bounds. */
+/** A model whose origin is the bottom center of its bounds. */
 export interface AssembledModel {
   parts: Part[];
   boundsMeters: Point3;

@@ -29,7 +29,7 @@ function limitRaySlope({ origin, direction }: Ray): Ray {
   };
 }
 
-/** The height of the ray once it has travelled as far horizontally as `position` is away. */
+/** The height of the ray once it has traveled as far horizontally as `position` is away. */
 function getRayHeightAt({ origin, direction }: Ray, position: Vector3): number {
   const horizontalDistance = Math.hypot(position[0] - origin[0], position[2] - origin[2]);
   return origin[1] + Math.tan(Math.asin(direction[1])) * horizontalDistance;

@@ -14,7 +14,7 @@ export interface Alignment {
   rotationY: number;
 }
 
-/** The bottom centre of the box that bounds `points`. */
+/** The bottom center of the box that bounds `points`. */
 export function getBottomCenter(points: Vector3[]): Vector3 {
   const [xValues, yValues, zValues] = [0, 1, 2].map((axis) => points.map((point) => point[axis]));
   return [

@@ -20,15 +20,15 @@ const MIN_CLEARANCE_METERS = 0.01;
 
 interface Clearance {
   /** Null for a wall. */
-  neighbour: Footprint | null;
-  /** The shortest horizontal segment to the neighbour. Its length is zero if they touch. */
+  neighbor: Footprint | null;
+  /** The shortest horizontal segment to the neighbor. Its length is zero if they touch. */
   gap: Segment;
 }
 
 export interface Fit {
   overlappedFootprints: Footprint[];
   isCrossingWall: boolean;
-  /** Null if the item has a conflict or no neighbour. */
+  /** Null if the item has a conflict or no neighbor. */
   clearance: Clearance | null;
 }
 
@@ -46,8 +46,8 @@ function findGapToOutlines({ center, colliders }: Footprint, outlines: Polygon[]
   return findShortestSegment(gaps);
 }
 
-/** Neighbours stand side by side: neither is on, under or tucked into the other. */
-function areNeighbours(first: Footprint, second: Footprint): boolean {
+/** Neighbors stand side by side: neither is on, under or tucked into the other. */
+function areNeighbors(first: Footprint, second: Footprint): boolean {
   return (
     isObstacle(first) &&
     isObstacle(second) &&
@@ -65,19 +65,19 @@ function findCandidateWalls({ center, boundingRadius }: Footprint, walls: Segmen
 
 function findClearance(target: Footprint, others: Footprint[], walls: Segment[]): Clearance | null {
   const clearances = findCandidateWalls(target, walls).map((wall): Clearance => ({
-    neighbour: null,
+    neighbor: null,
     gap: findGapToOutlines(target, [wall]),
   }));
   // The gap between bounding circles is a lower bound, which spares most of the exact tests.
   const candidates = others
-    .map((neighbour) => ({ neighbour, lowerBound: getBoundingCircleGap(target, neighbour) }))
+    .map((neighbor) => ({ neighbor, lowerBound: getBoundingCircleGap(target, neighbor) }))
     .sort((first, second) => first.lowerBound - second.lowerBound);
 
-  for (const { neighbour, lowerBound } of candidates) {
+  for (const { neighbor, lowerBound } of candidates) {
     if (clearances.some(({ gap }) => getLength(gap) <= lowerBound)) break;
-    if (!areNeighbours(target, neighbour)) continue;
-    const outlines = neighbour.colliders.map(({ outline }) => outline);
-    clearances.push({ neighbour, gap: findGapToOutlines(target, outlines) });
+    if (!areNeighbors(target, neighbor)) continue;
+    const outlines = neighbor.colliders.map(({ outline }) => outline);
+    clearances.push({ neighbor, gap: findGapToOutlines(target, outlines) });
   }
   return findMinimum(clearances, ({ gap }) => getLength(gap)) ?? null;
 }
@@ -93,10 +93,10 @@ export function checkFit(target: Footprint, footprints: Footprint[], walls: Segm
   return { ...conflicts, clearance: hasClearance ? findClearance(target, others, walls) : null };
 }
 
-function describeClearance({ neighbour, gap }: Clearance, units: UnitSystem): string {
-  const neighbourName = neighbour?.name ?? 'the wall';
-  if (getLength(gap) < MIN_CLEARANCE_METERS) return `Right against ${neighbourName}`;
-  return `${formatLength(getLength(gap), units)} from ${neighbourName}`;
+function describeClearance({ neighbor, gap }: Clearance, units: UnitSystem): string {
+  const neighborName = neighbor?.name ?? 'the wall';
+  if (getLength(gap) < MIN_CLEARANCE_METERS) return `Right against ${neighborName}`;
+  return `${formatLength(getLength(gap), units)} from ${neighborName}`;
 }
 
 /** Returns null if there is nothing to report. */

@@ -40,7 +40,7 @@ export interface Footprint extends OrientedRectangle {
   /** Undefined if the model's record is missing. */
   model: Model | undefined;
   name: string;
-  /** From the centre to a corner. */
+  /** From the center to a corner. */
   boundingRadius: number;
   heightRange: Interval;
   /** True for a rug, or anything else that furniture can stand on without being raised. */

@@ -43,7 +43,7 @@ export interface RestingEdit {
   changes: Pick<PlacedItem, 'transform' | 'heightOffset'>;
 }
 
-/** The top of each larger item that the target's centre is above, inside or below. */
+/** The top of each larger item that the target's center is above, inside or below. */
 function getSupportHeights(target: Footprint, footprints: Footprint[]): number[] {
   return footprints
     .filter((other) => isObstacle(other) && other.width * other.depth > target.width * target.depth)
@@ -53,7 +53,7 @@ function getSupportHeights(target: Footprint, footprints: Footprint[]): number[]
 }
 
 /**
- * Stands the item on the highest surface or larger item at its centre. A plan has no height axis,
+ * Stands the item on the highest surface or larger item at its center. A plan has no height axis,
  * so this is how a lamp gets onto a table and off it. Returns null if the item is there already.
  */
 export function findRestingEdit(

@@ -6,7 +6,7 @@ import { findSurfacePosition } from './engineQueries';
 import { loadSceneModel } from './sceneModels';
 import { getViewCenter, type SessionContext, type SessionTool } from './sessionStore';
 
-/** A `point` defaults to the centre of the view, where the ghost and the reticle are. */
+/** A `point` defaults to the center of the view, where the ghost and the reticle are. */
 export interface ToolActions {
   /** Also clears the selection. */
   closeTool(): void;

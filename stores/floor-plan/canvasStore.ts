@@ -52,7 +52,7 @@ export function createCanvasStore(planYaw: number): CanvasStore {
   }));
 }
 
-/** Until the second point is set, the line ends at the centre of the canvas. */
+/** Until the second point is set, the line ends at the center of the canvas. */
 export function getMeasurementLine({ measurementPoints, viewport }: CanvasState): Segment | null {
   if (measurementPoints === null || measurementPoints.length === 0) return null;
   const [start, end = viewport.center] = measurementPoints;

@@ -19,7 +19,7 @@ export interface FloorPlan extends Omit<PlanContext, 'services'> {
   measuring: MeasureActions;
   touches: TouchActions;
   saving: SaveActions;
-  /** Adds the model on the floor at the centre of the canvas, square to the plan. */
+  /** Adds the model on the floor at the center of the canvas, square to the plan. */
   addModel(modelId: string): void;
 }
 

@@ -29,7 +29,7 @@ export interface ViewportActions {
   commitViewport(): void;
   panPlan(offset: ScreenPoint): void;
   zoomPlan(ratio: number): void;
-  /** Centres the selected item if it is outside the canvas. */
+  /** Centers the selected item if it is outside the canvas. */
   revealSelection(): void;
 }
 

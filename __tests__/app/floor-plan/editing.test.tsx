@@ -204,7 +204,7 @@ describe('fit warnings', () => {
 
     await tapPlan([0, 0]);
 
-    // 1.5 m between centres, less half of each depth: 0.4 m and 0.3 m.
+    // 1.5 m between centers, less half of each depth: 0.4 m and 0.3 m.
     expect(screen.getByText('80 cm from Coffee table')).toBeOnTheScreen();
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       '80 cm from Coffee table',

@@ -58,7 +58,7 @@ describe('alignItems', () => {
 });
 
 describe('getBottomCenter', () => {
-  it('is horizontally centred and as low as the lowest point', () => {
+  it('is horizontally centered and as low as the lowest point', () => {
     const points: Vector3[] = [
       [0, 0.7, 0],
       [1, -1, 0],

@@ -36,7 +36,7 @@ it('maps a picture onto the rotated footprint', () => {
   });
 });
 
-it('draws walls outside the room, with mitred corners', () => {
+it('draws walls outside the room, with mitered corners', () => {
   const wallVertices = drawSurfaces(createRoomSurfaces(4, 5))
     .filter((shape) => shape.kind === 'path')
     .filter(({ style }) => style.fill === LIGHT_PLAN_COLORS.wall)

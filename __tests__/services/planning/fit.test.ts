@@ -32,7 +32,7 @@ describe('clearance', () => {
     ['facing sides', { x: 1.75 }, 0.75],
     // The corners (0.5, 0.5) and (3.5, 4.5) span a 3-4-5 triangle.
     ['two corners', { x: 4, z: 5 }, 5],
-    // A corner of the turned cube reaches half a diagonal from its centre.
+    // A corner of the turned cube reaches half a diagonal from its center.
     ['a corner and a side', { x: 2, yawDegrees: 45 }, 1.5 - Math.SQRT1_2],
     ['a side and an item turned by rotationY', { x: 2, rotationY: Math.PI / 4 }, 0.79289],
     ['a side and an item at twice its size', { x: 2, scale: 2 }, 0.5],
@@ -57,7 +57,7 @@ describe('clearance', () => {
     expect(getClearance(sofa, [], [WALL])).toBeCloseTo(0.88397, 4);
   });
 
-  it('picks the nearest outline, not the nearest centre', () => {
+  it('picks the nearest outline, not the nearest center', () => {
     const smallBox = createBoxFootprint([0.2, 1, 0.2], { x: -1.2 });
     const longBox = createBoxFootprint([6, 1, 1], { x: 3.8 });
 
@@ -91,7 +91,7 @@ describe('clearance', () => {
     expect(describeFit(fit, 'imperial')).toBe('2 ft 6 in from Box');
   });
 
-  it('is absent without a neighbour', () => {
+  it('is absent without a neighbor', () => {
     expect(getMessage(cube, [])).toBeNull();
   });
 });
@@ -102,7 +102,7 @@ describe('overlap', () => {
   it.each([
     [0.97, 'Overlaps Box'],
     [0.99, 'Right against Box'],
-  ])('of cubes whose centres are %f m apart reads "%s"', (x, expectedMessage) => {
+  ])('of cubes whose centers are %f m apart reads "%s"', (x, expectedMessage) => {
     expect(getMessage(cube, [createBoxFootprint(UNIT_CUBE, { x })])).toBe(expectedMessage);
   });
 
@@ -114,7 +114,7 @@ describe('overlap', () => {
   });
 
   it('is absent between diagonal beams whose axis-aligned bounds intersect', () => {
-    // The centre lines are √2 / 2 = 0.707 apart, less one beam width.
+    // The center lines are √2 / 2 = 0.707 apart, less one beam width.
     const beam = createBoxFootprint([4, 1, 0.2], { yawDegrees: 45 });
     const parallelBeam = createBoxFootprint([4, 1, 0.2], { x: 1, yawDegrees: 45 });
 
@@ -147,7 +147,7 @@ describe('overlap', () => {
     expect(getMessage(createBoxFootprint([0.3, 0.5, 0.3], placement), [cube])).toBeNull();
   });
 
-  it('is absent between a sofa and its rug, and neither is a neighbour', () => {
+  it('is absent between a sofa and its rug, and neither is a neighbor', () => {
     const sofa = createCatalogFootprint('Three-seat sofa');
     const rug = createCatalogFootprint('Wool rug');
 

@@ -75,7 +75,7 @@ function createBoxGeometry(size: Point3, radius: number, gridSpacing: number): B
   ).setAttribute('normal', new Float32BufferAttribute(normals, 3));
 }
 
-/** A box with rounded edges, centred on `position`. */
+/** A box with rounded edges, centered on `position`. */
 export function createBox(material: Material, size: Point3, options: BoxOptions = {}): PartTree {
   const radius = Math.min(options.radius ?? 0.004, 0.49 * Math.min(...size));
   const geometry = createBoxGeometry(size, radius, options.gridSpacing ?? Infinity);

@@ -32,7 +32,7 @@ export function createLathe(
   });
 }
 
-/** A cylinder with filleted edges. `position` is the centre of its base. */
+/** A cylinder with filleted edges. `position` is the center of its base. */
 export function createCylinder(
   material: Material,
   radius: number,
@@ -99,7 +99,7 @@ export interface SlabOptions extends Transform {
   undercut?: number;
 }
 
-/** Extrudes a closed, convex outline downward. `position` is the centre of the top face. */
+/** Extrudes a closed, convex outline downward. `position` is the center of the top face. */
 export function createSlab(
   material: Material,
   outline: Point2[],

@@ -78,7 +78,7 @@ function createCovers({
   return deformParts((point) => drapePoint(point, support), [duvet, turnedDownEdge, blanket]);
 }
 
-/** A mattress with covers and pillows, centred on the Y axis, with its head toward -Z. */
+/** A mattress with covers and pillows, centered on the Y axis, with its head toward -Z. */
 export function createBedding(options: BeddingOptions): PartTree {
   const { mattressWidth, mattressHeight, cushionMaterial } = options;
   const pillowOffsets = mattressWidth > 1.2 ? [-0.235 * mattressWidth, 0.235 * mattressWidth] : [0];

@@ -101,7 +101,7 @@ function createBook(
   ]);
 }
 
-/** Upright books that extend along +X from `position`. `seed` varies their sizes and colours. */
+/** Upright books that extend along +X from `position`. `seed` varies their sizes and colors. */
 export function createBookRow(bookCount: number, position: Point3, seed: number): PartTree {
   let rowWidth = 0;
   const books = createRange(bookCount).map((index) => {

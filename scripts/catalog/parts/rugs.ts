@@ -2,7 +2,7 @@ import { createSlab, createTube, mirrorX, projectUvs, sampleInterval } from '../
 import { hashIntegers } from '../noise';
 import type { Material, PartTree, Point2, Point3, Rgb } from '../types';
 
-/** Returns the colour at (x, z), in meters from the centre of the rug. */
+/** Returns the color at (x, z), in meters from the center of the rug. */
 export type RugPattern = (x: number, z: number) => Rgb;
 
 const THICKNESS = 0.012;

@@ -17,7 +17,7 @@ import type { Material, PartTree, Point2, Point3, Transform } from '../types';
 
 export interface CushionOptions extends Transform {
   radius?: number;
-  /** How far the centre of the top and bottom faces extends beyond `size`. */
+  /** How far the center of the top and bottom faces extends beyond `size`. */
   bulge?: number;
   hasPiping?: boolean;
   /** The number of buttons along X and Z on the top face. */

@@ -75,7 +75,7 @@ export function drawItemLabel(footprint: Footprint, options: DrawingOptions): Sh
   return drawBadge(label, labelCenter, colors.background, colors.text);
 }
 
-/** The badge keeps the warning visible on furniture of the tint's own colour. */
+/** The badge keeps the warning visible on furniture of the tint's own color. */
 export function drawConflictTint(footprint: Footprint, options: DrawingOptions): Shape[] {
   const { conflict, conflictText } = options.colors;
   const style = { fill: conflict, fillOpacity: 0.35, stroke: conflict, strokeWidth: 2 };

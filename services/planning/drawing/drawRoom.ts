@@ -46,7 +46,7 @@ function projectFace(segment: Segment, roomCenter: PlanPoint, options: DrawingOp
   return getSignedDistance(roomCenter, segment) <= 0 ? [start, end] : [end, start];
 }
 
-/** The thickness lies behind `face`, and is mitred where two faces share an end. */
+/** The thickness lies behind `face`, and is mitered where two faces share an end. */
 function drawWall(face: Segment, faces: Segment[], thickness: number, color: string): Shape {
   const rearFace = offsetSegment(face, thickness);
   const [rearStart, rearEnd] = face.map((end, index) => {
@@ -58,7 +58,7 @@ function drawWall(face: Segment, faces: Segment[], thickness: number, color: str
     if (!adjoiningFace) return rearFace[index];
     return intersectLines(rearFace, offsetSegment(adjoiningFace, thickness));
   });
-  // The stroke hides the seam at a mitre.
+  // The stroke hides the seam at a miter.
   return drawPolygon([...face, rearEnd, rearStart], {
     fill: color,
     stroke: color,

@@ -33,7 +33,7 @@ const CLEARANCE_DOT_RADIUS = 2.5;
 const CROSSHAIR_RADIUS = 12;
 const MEASUREMENT_LABEL_GAP = 16;
 
-/** The circular arrow on the rotation handle, around its centre. */
+/** The circular arrow on the rotation handle, around its center. */
 const ARROW_ARC = Array.from({ length: 15 }, (_, index) => rotatePoint([0, -5], index * 0.35));
 const ARROW_HEAD: PlanPoint[] = [
   [0, -8.2],

@@ -33,7 +33,7 @@ export interface PathShape {
   style: PathStyle;
 }
 
-/** Centred on the origin of `transform`. */
+/** Centered on the origin of `transform`. */
 export interface TextShape {
   kind: 'text';
   text: string;

@@ -10,7 +10,7 @@ import type { ScheduleRow } from './itemSchedule';
 
 const MIN_BADGE_SPACING_POINTS = 25;
 
-/** Fractions of an item's width and depth, in order of preference. The centre holds its label. */
+/** Fractions of an item's width and depth, in order of preference. The center holds its label. */
 const BADGE_POSITIONS: PlanPoint[] = [
   [0.16, 0.16],
   [0.84, 0.16],

@@ -52,7 +52,7 @@ function createLobe(lobeIndex: number): Grid {
       return bendBlade(point.setY(0.22 * point.x - 0.7 * point.x ** 2), 1.5);
     }),
   );
-  // The half-lobe offset in V puts a lateral vein along the centre of each lobe.
+  // The half-lobe offset in V puts a lateral vein along the center of each lobe.
   return {
     rows,
     getUv: (rowIndex, columnIndex) => [
@@ -62,7 +62,7 @@ function createLobe(lobeIndex: number): Grid {
   };
 }
 
-/** Leaves get lower and reach further from the centre outward. */
+/** Leaves get lower and reach further from the center outward. */
 function createStemWithLeaf(progress: number, index: number): PartTree {
   const reach = 0.08 + 0.17 * progress ** 0.5;
   const height = 1.02 - 0.46 * progress;

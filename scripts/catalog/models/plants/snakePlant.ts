@@ -17,7 +17,7 @@ function createStand(): PartTree {
   ]);
 }
 
-/** Leaves get shorter and lean further from the centre outward. */
+/** Leaves get shorter and lean further from the center outward. */
 function createBlade(progress: number, index: number): PartTree {
   const angleDegrees = index * LEAF_DIVERGENCE_DEGREES;
   return createLeaf(LEAF, {
