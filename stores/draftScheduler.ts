@@ -13,6 +13,8 @@ export interface DraftScheduler {
   scheduleWrite(): void;
   /** Performs a scheduled write now. Resolves when no write is left. */
   flushDraft(): Promise<void>;
+  /** Writes now, also if an earlier write has failed, and rejects if this one fails. */
+  storeDraft(): Promise<void>;
 }
 
 interface DraftSchedulerOptions extends Pick<ToastState, 'showToast'> {
@@ -33,11 +35,14 @@ export function createDraftScheduler(options: DraftSchedulerOptions): DraftSched
     hasReportedFailure = true;
   }
 
-  async function flushDraft(): Promise<void> {
-    if (timerId === undefined) return mutex.waitForUnlock();
+  async function storeDraft(): Promise<void> {
     clearTimeout(timerId);
     timerId = undefined;
-    await mutex.runExclusive(writeDraft).catch(reportFailure);
+    await mutex.runExclusive(writeDraft);
+  }
+
+  function flushDraft(): Promise<void> {
+    return timerId === undefined ? mutex.waitForUnlock() : storeDraft().catch(reportFailure);
   }
 
   function scheduleWrite(): void {
@@ -52,5 +57,5 @@ export function createDraftScheduler(options: DraftSchedulerOptions): DraftSched
     });
   }
 
-  return { observeEdits, scheduleWrite, flushDraft };
+  return { observeEdits, scheduleWrite, flushDraft, storeDraft };
 }

@@ -45,6 +45,7 @@ interface LayoutActions {
   deleteItem(itemId: string): void;
   undoEdit(): void;
   redoEdit(): void;
+  clearHistory(): void;
   /** Pass the `revision` that was read when the save began, so that later edits stay unsaved. */
   markSaved(revision: number): void;
   markUnsaved(): void;
@@ -170,6 +171,7 @@ export function createLayoutStore({ createId, getModel }: LayoutStoreDependencie
         if (redoStack.length === 0) return;
         setHistory([...undoStack, getCurrentVersion()], redoStack[0], redoStack.slice(1));
       },
+      clearHistory: () => set({ undoStack: [], redoStack: [] }),
       markSaved: (revision) => set({ savedRevision: revision }),
       markUnsaved: () => set({ savedRevision: null }),
       rewriteHistory(rewriteItems) {

@@ -55,5 +55,6 @@ export interface Draft {
   /** Both are null until the room has been mapped, and for a floor plan's draft. */
   worldMapPath: string | null;
   thumbnailPath: string | null;
+  createdAt: string;
   updatedAt: string;
 }

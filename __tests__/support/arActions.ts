@@ -5,11 +5,12 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { MAPPED_DELAY_MS, RELOCALIZATION_DELAY_MS } from '@/dev/ar/SimulatedTracking';
 import { createFakeServices, type FakeServices } from '@/dev/createFakeServices';
 import { createAppServices } from '@/services/createAppServices';
+import { DRAFT_DEBOUNCE_MS } from '@/stores/draftScheduler';
 import type { ScreenPoint } from '@/types/geometry';
 import type { PlacedItem } from '@/types/space';
 
 import { seedSpace } from './records';
-import { advanceTime, renderApp } from './renderApp';
+import { advanceTime, renderApp, restartApp } from './renderApp';
 import { getUserRecords, startServices } from './storage';
 import { pressButton } from './userActions';
 
@@ -99,6 +100,13 @@ export async function updateSpace(): Promise<void> {
 
 export function leaveArSession(): Promise<void> {
   return pressButton('Leave AR');
+}
+
+export async function restartAndContinueDraft(services: FakeServices): Promise<void> {
+  await advanceTime(DRAFT_DEBOUNCE_MS);
+  await restartApp(services);
+  await pressButton('Continue');
+  await advanceTime(MAPPED_DELAY_MS);
 }
 
 /** Launches the app, starts a session and places one item, which stays selected. */

@@ -10,7 +10,9 @@ import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/config/designTokens';
 import { ArSessionContext } from '@/contexts/ArSessionContext';
 import { useArSession, useLayoutState, useSessionState } from '@/hooks/ar/useArSession';
+import { OUTDATED_DRAFT_CONFIRMATION } from '@/hooks/savePrompts';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDialog } from '@/hooks/useDialog';
 import { usePalette } from '@/hooks/usePalette';
 import { useServices } from '@/hooks/useServices';
 import { canSaveWorldMap } from '@/services/ar/sessionReducer';
@@ -41,18 +43,30 @@ function ScanWarning(): ReactElement | null {
 
 function SaveForm({ onSaved }: SaveFormProps): ReactElement {
   const { spaces } = useServices();
-  const { saving } = useArSession();
+  const { saving, sessionStore, source } = useArSession();
+  const { confirmDestructiveAction } = useDialog();
   const itemCount = useLayoutState((layout) => layout.items.length);
   const currentSpaceId = useSessionState((state) => state.spaceId);
   // A first save gives the session a Space, which must not change the buttons as the sheet closes.
   const [space] = useState(() => (currentSpaceId ? spaces.getSpace(currentSpaceId) : undefined));
-  const [name, setName] = useState(space?.name ?? '');
+  const [name, setName] = useState(space?.name ?? sessionStore.getState().newSpaceName);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { isRunning, runAction } = useAsyncAction();
+  // After "Open without restoring", the label says that the opened Space stays as it is.
+  const createLabel = source.spaceId === null ? 'Save Space' : 'Save as new';
 
   function changeName(text: string): void {
     setName(text);
     setErrorMessage(null);
+    sessionStore.setState({ newSpaceName: text });
+  }
+
+  /** Resolves with false if the user keeps the stored layout. */
+  async function updateSpace(spaceId: string): Promise<boolean> {
+    const isConfirmed =
+      !saving.isDraftOutdated() || (await confirmDestructiveAction(OUTDATED_DRAFT_CONFIRMATION));
+    if (isConfirmed) await saving.updateSpace(spaceId, name);
+    return isConfirmed;
   }
 
   /** Without a `spaceId` it creates a Space. */
@@ -62,9 +76,8 @@ function SaveForm({ onSaved }: SaveFormProps): ReactElement {
     if (nameError !== null) return;
     Keyboard.dismiss();
     void runAction(async () => {
-      if (spaceId) await saving.updateSpace(spaceId, name);
-      else if (!(await saving.saveNewSpace(name))) return;
-      onSaved();
+      const isSaved = await (spaceId ? updateSpace(spaceId) : saving.saveNewSpace(name));
+      if (isSaved) onSaved();
     });
   }
 
@@ -90,7 +103,7 @@ function SaveForm({ onSaved }: SaveFormProps): ReactElement {
       )}
       <View style={styles.buttons}>
         <ActionButton
-          label={space ? 'Update' : 'Save Space'}
+          label={space ? 'Update' : createLabel}
           isBusy={isRunning}
           onPress={() => submitForm(space?.id)}
         />

@@ -9,6 +9,7 @@ import { useDialog } from '@/hooks/useDialog';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useServices } from '@/hooks/useServices';
 import { useSpace } from '@/hooks/useStoredData';
+import { isDraftOutdated } from '@/services/drafts/outdatedDraft';
 import type { Draft } from '@/types/space';
 import { formatElapsedTime } from '@/utils/dates';
 import { formatCount } from '@/utils/formatting';
@@ -18,6 +19,9 @@ export function DraftCard({ draft }: { draft: Draft }): ReactElement {
   const { drafts } = useServices();
   const { confirmDestructiveAction, showError } = useDialog();
   const space = useSpace(draft.spaceId);
+  const ageText = isDraftOutdated(draft, space)
+    ? 'From before your last save'
+    : `Edited ${formatElapsedTime(draft.updatedAt)}`;
 
   function continueDraft(): void {
     if (draft.editor === 'floorPlan' && space) {
@@ -44,7 +48,7 @@ export function DraftCard({ draft }: { draft: Draft }): ReactElement {
         icon="time"
         hue="warning"
         title={space ? `Unsaved changes to ${space.name}` : 'Unsaved layout'}
-        subtitle={`${formatCount(draft.items.length, 'item')} · Edited ${formatElapsedTime(draft.updatedAt)}`}
+        subtitle={`${formatCount(draft.items.length, 'item')} · ${ageText}`}
       />
       <View style={styles.buttons}>
         <ActionButton

@@ -28,6 +28,14 @@ test('camera gate and coaching', async ({ page }) => {
   await captureScreen(page, 'ar-save-unmapped');
 });
 
+test('leaving before the room is mapped', async ({ page }) => {
+  await openApp(page, { mapping: 'limited' });
+  await getButton(page, 'New AR session').click();
+  await placeModel(page, 'Armchair', 0.5, 0.55);
+  await leaveArSession(page);
+  await captureScreen(page, 'ar-leave-unmapped');
+});
+
 test('unsupported device', async ({ page }) => {
   await openApp(page, { ar: 'unsupported' });
   await page.getByRole('tab', { name: 'AR', exact: true }).click();

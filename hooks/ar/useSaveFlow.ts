@@ -1,32 +1,19 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
+import {
+  DRAFT_PROMPT,
+  SAVE_PROMPT,
+  SPACE_LIMIT_PROMPT,
+  UNMAPPED_ROOM_PROMPT,
+} from '@/hooks/savePrompts';
 import { useDialog } from '@/hooks/useDialog';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useServices } from '@/hooks/useServices';
+import { canSaveWorldMap } from '@/services/ar/sessionReducer';
 import type { DialogContent } from '@/stores/dialogStore';
 
 import { useArSession, useHasUnsavedWork } from './useArSession';
-
-export const SAVE_PROMPT: DialogContent = {
-  title: 'Save before leaving?',
-  message: 'Your layout has changes that are not saved yet.',
-  actions: [
-    { id: 'save', label: 'Save and leave', variant: 'primary' },
-    { id: 'discard', label: 'Discard changes', variant: 'destructiveSecondary' },
-    { id: 'cancel', label: 'Keep editing', variant: 'plain' },
-  ],
-};
-
-/** Without tracking there is no world map, so there can be no Space. */
-const DRAFT_PROMPT: DialogContent = {
-  title: 'Keep your changes?',
-  message: 'Your layout is not saved yet. Keep it as a draft to continue it later from Home.',
-  actions: [
-    { id: 'keepDraft', label: 'Keep as draft', variant: 'primary' },
-    { id: 'discard', label: 'Discard changes', variant: 'destructiveSecondary' },
-    { id: 'cancel', label: 'Cancel', variant: 'plain' },
-  ],
-};
 
 interface SaveRequest {
   /** The navigation that waits for this save. */
@@ -44,7 +31,8 @@ interface SaveFlow {
 export function useSaveFlow(): SaveFlow {
   const { saving, sessionStore } = useArSession();
   const navigation = useRootNavigation();
-  const { showDialog } = useDialog();
+  const { spaces } = useServices();
+  const { showDialog, showError } = useDialog();
   const [request, setRequest] = useState<SaveRequest | null>(null);
 
   function openSheet(leaveAction: NavigationAction | null): void {
@@ -57,15 +45,23 @@ export function useSaveFlow(): SaveFlow {
     setRequest(null);
   }
 
+  /** Offers a draft when a save would be refused, so that leaving does not require a discard. */
+  function getLeavePrompt(): DialogContent {
+    const session = sessionStore.getState();
+    if (session.phase !== 'editing') return DRAFT_PROMPT;
+    if (session.spaceId === null && !spaces.canCreateSpace()) return SPACE_LIMIT_PROMPT;
+    return canSaveWorldMap(session) ? SAVE_PROMPT : UNMAPPED_ROOM_PROMPT;
+  }
+
   async function confirmLeaving(leaveAction: NavigationAction): Promise<void> {
-    const isTracking = sessionStore.getState().phase === 'editing';
-    const actionId = await showDialog(isTracking ? SAVE_PROMPT : DRAFT_PROMPT);
+    const actionId = await showDialog(getLeavePrompt());
     if (actionId === 'save') openSheet(leaveAction);
     if (actionId === 'discard') await saving.discardUnsavedWork();
+    if (actionId === 'keepDraft') await saving.storeDraft();
     if (actionId === 'discard' || actionId === 'keepDraft') navigation.dispatch(leaveAction);
   }
 
-  usePreventRemove(useHasUnsavedWork(), ({ data }) => void confirmLeaving(data.action));
+  usePreventRemove(useHasUnsavedWork(), ({ data }) => confirmLeaving(data.action).catch(showError));
 
   return {
     isSheetOpen: request !== null,

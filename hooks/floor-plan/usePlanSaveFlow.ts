@@ -1,18 +1,12 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 
-import { SAVE_PROMPT } from '@/hooks/ar/useSaveFlow';
+import { OUTDATED_DRAFT_CONFIRMATION, SAVE_PROMPT } from '@/hooks/savePrompts';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDialog } from '@/hooks/useDialog';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { hasUnsavedEdits } from '@/stores/layoutStore';
 
 import { useFloorPlan, usePlanLayout } from './useFloorPlan';
-
-const OUTDATED_DRAFT_CONFIRMATION = {
-  title: 'Replace the newer layout?',
-  message: 'This Space was saved again after you made these changes.',
-  confirmLabel: 'Replace',
-};
 
 interface PlanSaveFlow {
   isSaving: boolean;

@@ -14,6 +14,7 @@ export const DRAFT_KIND: RecordKind<Draft> = {
     items: placedItemsSchema,
     worldMapPath: v.nullable(pathSchema),
     thumbnailPath: v.nullable(pathSchema),
+    createdAt: timestampSchema,
     updatedAt: timestampSchema,
   }),
   getFilePaths: (draft) => [draft.worldMapPath, draft.thumbnailPath],

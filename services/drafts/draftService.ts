@@ -9,14 +9,17 @@ export function createDraftService({
   runMutation,
 }: ServiceContext): DraftService {
   function writeDraft({ scan, ...fields }: DraftContent): Promise<Draft> {
-    const keptScan = scan === undefined ? drafts.getRecord(fields.id) : undefined;
+    const previous = drafts.getRecord(fields.id);
+    const keptScan = scan === undefined ? previous : undefined;
+    const now = new Date().toISOString();
     return drafts.writeRecord(fields.id, (attachFile) => {
       const scanPaths = scan ? attachScanFiles(scan, attachFile) : keptScan;
       return {
         ...fields,
         worldMapPath: scanPaths?.worldMapPath ?? null,
         thumbnailPath: scanPaths?.thumbnailPath ?? null,
-        updatedAt: new Date().toISOString(),
+        createdAt: previous?.createdAt ?? now,
+        updatedAt: now,
       };
     });
   }

@@ -6,35 +6,41 @@ import { findItem } from '@/stores/layoutStore';
 import type { PlacedItem } from '@/types/space';
 import type { Unsubscribe } from '@/types/subscription';
 
-import { hasUnsavedWork, type SessionContext } from './sessionStore';
+import { hasUnsavedWork, type SessionContext, type SessionState } from './sessionStore';
 
 /** A world map takes megabytes, so most draft writes keep the previous one. */
 export const DRAFT_SCAN_INTERVAL_MS = 60_000;
 
 /** Keeps a draft stored exactly while the session has unsaved work. */
-export interface DraftWriter extends Pick<DraftScheduler, 'flushDraft'> {
+export interface DraftWriter extends Pick<DraftScheduler, 'flushDraft' | 'storeDraft'> {
   observeEdits(): Unsubscribe[];
-  /** Call when the items move to a world space that the draft's world map does not describe. */
+  /** Call with items whose `anchorTransform` matches the Space's world map in this world space. */
+  recordSpaceAnchors(items: PlacedItem[]): void;
+  /** Call when the items move to a world space that no stored world map describes. */
   invalidateScan(): void;
   /** Leaves the stored draft as it is. Later edits go to a new one. */
   beginNewDraft(): void;
 }
 
+function canCaptureScan(session: SessionState): boolean {
+  return canSaveWorldMap(session) && !session.isRecording;
+}
+
 export function createDraftWriter(context: SessionContext): DraftWriter {
   const { services, source, sessionStore, layoutStore, showToast } = context;
-  const { observeEdits, scheduleWrite, flushDraft } = createDraftScheduler({
+  const { observeEdits, scheduleWrite, flushDraft, storeDraft } = createDraftScheduler({
     layoutStore,
     showToast,
     writeDraft,
   });
   let draftId = source.draftId ?? services.createId();
-  let hasValidScan = source.draftId !== null && source.worldMapUri !== null;
+  let hasValidScan = source.hasDraftScan;
   let lastScanTimeMs = -Infinity;
+  let spaceItems = source.items;
 
   async function captureScanIfDue(items: PlacedItem[]): Promise<CapturedScan | null> {
-    const session = sessionStore.getState();
     const isDue = !hasValidScan || Date.now() - lastScanTimeMs >= DRAFT_SCAN_INTERVAL_MS;
-    if (!isDue || !canSaveWorldMap(session) || session.isRecording) return null;
+    if (!isDue || !canCaptureScan(sessionStore.getState())) return null;
     // The items are still worth storing when the scan fails.
     return stageScan(services, items).catch(() => null);
   }
@@ -51,6 +57,16 @@ export function createDraftWriter(context: SessionContext): DraftWriter {
     );
   }
 
+  /** A draft that has no scan yet is relocalized against its Space's. */
+  function getDraftItems(items: PlacedItem[], captured: CapturedScan | null): PlacedItem[] {
+    if (captured) return attachAnchorPoses(items, captured.anchorPoses);
+    if (hasValidScan) return items;
+    return items.map((item) => ({
+      ...item,
+      anchorTransform: findItem({ items: spaceItems }, item.id)?.anchorTransform ?? null,
+    }));
+  }
+
   async function writeDraft(): Promise<void> {
     const { spaceId, unrestoredItems } = sessionStore.getState();
     const layout = layoutStore.getState();
@@ -60,12 +76,11 @@ export function createDraftWriter(context: SessionContext): DraftWriter {
     }
 
     const captured = await captureScanIfDue(layout.items);
-    const items = captured ? attachAnchorPoses(layout.items, captured.anchorPoses) : layout.items;
     await services.drafts.saveDraft({
       id: draftId,
       editor: 'ar',
       spaceId,
-      items: [...items, ...attachAnchorPoses(unrestoredItems, {})],
+      items: [...getDraftItems(layout.items, captured), ...attachAnchorPoses(unrestoredItems, {})],
       scan: captured?.scan ?? (hasValidScan ? undefined : null),
     });
     if (captured) recordScanAnchors(layout.items);
@@ -75,15 +90,19 @@ export function createDraftWriter(context: SessionContext): DraftWriter {
     observeEdits: () => [
       observeEdits(),
       sessionStore.subscribe((session, previous) => {
-        const hasBecomeMapped = canSaveWorldMap(session) && !canSaveWorldMap(previous);
-        if (hasBecomeMapped && !hasValidScan) scheduleWrite();
+        if (!hasValidScan && canCaptureScan(session) && !canCaptureScan(previous)) scheduleWrite();
         // The system can kill an app in the background without notice.
         if (session.isInterrupted && !previous.isInterrupted) void flushDraft();
       }),
     ],
     flushDraft,
+    storeDraft,
+    recordSpaceAnchors(items) {
+      spaceItems = items;
+    },
     invalidateScan() {
       hasValidScan = false;
+      spaceItems = [];
       scheduleWrite();
     },
     beginNewDraft() {

@@ -9,7 +9,7 @@ import { AppError } from '@/utils/appError';
 import type { DraftWriter } from './draftWriter';
 import type { SessionContext } from './sessionStore';
 
-export interface SaveActions {
+export interface SaveActions extends Pick<DraftWriter, 'storeDraft'> {
   /**
    * Captures the scan as the Save sheet opens. While the user types a name or pays, the camera
    * points at the floor, which makes a poor thumbnail and lowers the mapping status.
@@ -19,6 +19,8 @@ export interface SaveActions {
   releasePreparedScan(): void;
   /** Resolves with false if the user leaves the Paywall without Pro. */
   saveNewSpace(name: string): Promise<boolean>;
+  /** True if the session continues a draft that is older than the stored Space. */
+  isDraftOutdated(): boolean;
   updateSpace(spaceId: string, name: string): Promise<void>;
   discardUnsavedWork(): Promise<void>;
   /** Links a capture that has no Space to this session's, once there is one. */
@@ -26,13 +28,14 @@ export interface SaveActions {
 }
 
 export function createSaveActions(
-  { services, sessionStore, layoutStore, showToast, reportError }: SessionContext,
+  { services, source, sessionStore, layoutStore, showToast, reportError }: SessionContext,
   draftWriter: DraftWriter,
   requestPro: PaywallState['requestPro'],
 ): SaveActions {
   const { spaces, captures, haptics } = services;
   const unlinkedCaptureIds: string[] = [];
   let preparedScan: Promise<CapturedScan | null> | null = null;
+  let { isDraftOutdated } = source;
 
   async function captureScan(): Promise<CapturedScan> {
     const session = sessionStore.getState();
@@ -67,6 +70,8 @@ export function createSaveActions(
 
   async function completeSave(space: Space, revision: number): Promise<void> {
     sessionStore.setState({ spaceId: space.id });
+    isDraftOutdated = false;
+    draftWriter.recordSpaceAnchors(space.items);
     linkPendingCaptures();
     await clearUnsavedWork(revision);
     haptics.playFeedback('success');
@@ -89,6 +94,7 @@ export function createSaveActions(
       await completeSave(space, layout.revision);
       return true;
     },
+    isDraftOutdated: () => isDraftOutdated,
     async updateSpace(spaceId, name) {
       const layout = layoutStore.getState();
       const { unrestoredItems } = sessionStore.getState();
@@ -96,6 +102,7 @@ export function createSaveActions(
       const items = attachAnchorPoses([...layout.items, ...unrestoredItems], anchorPoses);
       await completeSave(await spaces.updateSpace(spaceId, { name, items, scan }), layout.revision);
     },
+    storeDraft: draftWriter.storeDraft,
     discardUnsavedWork: () => clearUnsavedWork(layoutStore.getState().revision),
     linkCapture(capture) {
       if (capture.spaceId === null) unlinkedCaptureIds.push(capture.id);

@@ -31,6 +31,8 @@ export interface ViewSize {
 export interface SessionState extends SessionStatus {
   /** The Space that "Update" writes to. */
   spaceId: string | null;
+  /** As last typed, so that the user can close the Save sheet to scan more. */
+  newSpaceName: string;
   /** Items whose model is missing or unreadable. They are not shown, and Update keeps them. */
   unrestoredItems: PlacedItem[];
   /** By model id. */
@@ -65,6 +67,7 @@ export function createSessionStore(
   return createStore<SessionState>(() => ({
     ...createSessionStatus(anchoring),
     spaceId,
+    newSpaceName: '',
     unrestoredItems: [],
     sceneModels: {},
     tool: { name: 'select' },

@@ -63,6 +63,7 @@ export function createTrackingActions(
     // Nothing can be edited before the restore, so the current revision is the only one.
     rewriteHistory(() => restoredItems.slice(0, items.length));
     sessionStore.setState({ unrestoredItems: restoredItems.slice(items.length) });
+    draftWriter.recordSpaceAnchors(restoredItems);
     dispatchEvent({ type: 'layoutAnchored' });
     haptics.playFeedback('success');
     showToast(`Relocalized: ${formatCount(items.length, 'item')} back in place`, 'success');
@@ -130,9 +131,9 @@ export function createTrackingActions(
       void startRun('anchored');
     },
     restartWithAlignment() {
-      const { items, loadItems } = layoutStore.getState();
+      const { items, clearHistory } = layoutStore.getState();
       // With no items to align, the poses in the history cannot follow into the new world space.
-      if (items.length === 0) loadItems([]);
+      if (items.length === 0) clearHistory();
       void startRun(items.length === 0 ? 'anchored' : 'awaitingAlignment');
     },
   };

@@ -1,3 +1,4 @@
+import { isDraftOutdated } from '@/services/drafts/outdatedDraft';
 import { createDraftScheduler } from '@/stores/draftScheduler';
 import { hasUnsavedEdits } from '@/stores/layoutStore';
 import type { ToastState } from '@/stores/toastStore';
@@ -27,7 +28,7 @@ export function createSaveActions(
 ): SaveActions {
   const spaceId = space.id;
   const draftId = draft?.id ?? createId();
-  let isDraftOutdated = draft !== undefined && draft.updatedAt < space.updatedAt;
+  let isSpaceNewer = isDraftOutdated(draft, space);
 
   function writeDraft(): Promise<unknown> {
     const layout = layoutStore.getState();
@@ -54,11 +55,11 @@ export function createSaveActions(
         void scheduler.flushDraft();
       };
     },
-    isDraftOutdated: () => isDraftOutdated,
+    isDraftOutdated: () => isSpaceNewer,
     async savePlan() {
       const { items, revision } = layoutStore.getState();
       await spaces.updateItems(spaceId, items);
-      isDraftOutdated = false;
+      isSpaceNewer = false;
       await clearUnsavedEdits(revision);
       haptics.playFeedback('success');
       showToast(`Saved “${space.name}”`, 'success');

@@ -8,25 +8,20 @@ import {
   placeModel,
   readStoredRecords,
   renderSessionWithItem,
+  restartAndContinueDraft,
   saveSpace,
   updateSpace,
 } from '@/__tests__/support/arActions';
 import { getPosesInRoom, matchNumbers } from '@/__tests__/support/poses';
-import { advanceTime, restartApp } from '@/__tests__/support/renderApp';
-import { setDiskFull } from '@/__tests__/support/storage';
-import { pressButton } from '@/__tests__/support/userActions';
+import { seedSpace } from '@/__tests__/support/records';
+import { advanceTime } from '@/__tests__/support/renderApp';
+import { setDiskFull, startServices } from '@/__tests__/support/storage';
+import { pressButton, pressControl } from '@/__tests__/support/userActions';
 import { RELOCALIZATION_TIMEOUT_MS } from '@/config/limits';
 import { MAPPED_DELAY_MS } from '@/dev/ar/SimulatedTracking';
-import { createFakeServices, type FakeServices } from '@/dev/createFakeServices';
+import { createFakeServices } from '@/dev/createFakeServices';
 import { DRAFT_SCAN_INTERVAL_MS } from '@/stores/ar/draftWriter';
 import { DRAFT_DEBOUNCE_MS } from '@/stores/draftScheduler';
-
-async function restartAndContinueDraft(services: FakeServices): Promise<void> {
-  await advanceTime(DRAFT_DEBOUNCE_MS);
-  await restartApp(services);
-  await pressButton('Continue');
-  await advanceTime(MAPPED_DELAY_MS);
-}
 
 it('relocalizes a draft, including the edits made after its world map', async () => {
   const services = await renderSessionWithItem();
@@ -82,6 +77,20 @@ it('adds a world map to the draft once the room is mapped', async () => {
   expect(drafts).toMatchObject([{ worldMapPath: expect.any(String) }]);
 });
 
+it('adds a world map to the draft once a recording ends', async () => {
+  const services = await renderSessionWithItem();
+  await pressButton('Done');
+  await pressControl('radio', 'Video');
+  await pressButton('Start recording');
+  await advanceTime(DRAFT_DEBOUNCE_MS);
+
+  await pressButton('Stop recording');
+  await advanceTime(DRAFT_DEBOUNCE_MS);
+
+  const { drafts } = await readStoredRecords(services);
+  expect(drafts).toMatchObject([{ worldMapPath: expect.any(String) }]);
+});
+
 it('writes at most one world map per DRAFT_SCAN_INTERVAL_MS', async () => {
   const { arEngine } = await renderSessionWithItem();
   const getWorldMap = jest.spyOn(arEngine, 'getWorldMap');
@@ -128,14 +137,71 @@ it('deletes the draft and its files on "Discard changes"', async () => {
   expect((await readStoredRecords(services)).drafts).toEqual([]);
 });
 
-it('can keep the draft when leaving a failed session', async () => {
-  const { arEngine } = await renderSessionWithItem();
-  await performAction(() => arEngine.failSession());
+describe('"Keep as draft"', () => {
+  async function leaveAndKeepDraft(): Promise<void> {
+    await leaveArSession();
+    await pressButton('Keep as draft');
+  }
 
-  await pressButton('Back');
-  await pressButton('Keep as draft');
+  it('is offered in a failed session', async () => {
+    const { arEngine } = await renderSessionWithItem();
+    await performAction(() => arEngine.failSession());
 
-  expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+    await pressButton('Back');
+    await pressButton('Keep as draft');
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+  });
+
+  it('is offered while the room is not mapped', async () => {
+    const services = createFakeServices();
+    services.arEngine.setScenario({ mappingStatus: 'limited' });
+    await renderSessionWithItem('Armchair', services);
+
+    await leaveAndKeepDraft();
+
+    expect(screen.getByText('Unsaved layout')).toBeOnTheScreen();
+  });
+
+  it('lets a user at FREE_SPACE_LIMIT delete a Space and then save the layout', async () => {
+    const services = await startServices();
+    await seedSpace(services, 'Den');
+    await seedSpace(services, 'Study');
+    await renderSessionWithItem('Armchair', services);
+
+    await leaveAndKeepDraft();
+    await pressButton('Options for Den');
+    await pressButton('Delete');
+    await pressButton('Delete Space');
+    await pressButton('Continue');
+    await advanceTime(MAPPED_DELAY_MS);
+    await saveSpace('Attic');
+
+    expect(screen.getByText('Saved “Attic”')).toBeOnTheScreen();
+  });
+
+  it('stays in the session when the disk is full', async () => {
+    const services = await renderSessionWithItem();
+    await performAction(() => services.arEngine.failSession());
+    setDiskFull(services, true);
+
+    await leaveAndKeepDraft();
+
+    expect(screen.getByText('Not enough storage')).toBeOnTheScreen();
+    expect(services.arEngine.getItems()).toHaveLength(1);
+  });
+
+  it('repeats a draft write that failed earlier', async () => {
+    const services = await renderSessionWithItem();
+    setDiskFull(services, true);
+    await advanceTime(DRAFT_DEBOUNCE_MS);
+    await performAction(() => services.arEngine.failSession());
+    setDiskFull(services, false);
+
+    await leaveAndKeepDraft();
+
+    expect((await readStoredRecords(services)).drafts).toHaveLength(1);
+  });
 });
 
 it('keeps a draft that is opened without restoring', async () => {

@@ -8,6 +8,7 @@ import {
   readStoredRecords,
   renderAppWithSpace,
   renderSessionWithItem,
+  saveSpace,
   startArSession,
   tapScene,
   twistScene,
@@ -78,6 +79,7 @@ describe('opening a Space', () => {
     await advanceTime(MAPPED_DELAY_MS);
     await pressButton('Save');
 
+    expect(screen.getByRole('button', { name: 'Save as new' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Update' })).toBeNull();
     expect(services.arEngine.getItems()).toEqual([]);
     expect(await readStoredRecords(services)).toEqual(expectedRecords);
@@ -181,6 +183,18 @@ describe('"Place layout by hand"', () => {
 
     expect(getPosesInRoom(arEngine)).toEqual([matchNumbers(expectedPose)]);
   });
+});
+
+it('keeps the deletion of the last item unsaved after "Scan the room again"', async () => {
+  const { arEngine } = await renderSessionWithItem();
+  await saveSpace('Den');
+  await pressButton('Delete');
+  await performAction(() => arEngine.failSession());
+
+  await pressButton('Scan the room again');
+  await advanceTime(MAPPED_DELAY_MS);
+
+  expect(screen.getByText('Ready to save')).toBeOnTheScreen();
 });
 
 describe('an interruption', () => {

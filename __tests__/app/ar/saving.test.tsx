@@ -17,7 +17,7 @@ import { getPosesInRoom, matchNumbers } from '@/__tests__/support/poses';
 import { seedSpace } from '@/__tests__/support/records';
 import { restartApp } from '@/__tests__/support/renderApp';
 import { setDiskFull, startServices } from '@/__tests__/support/storage';
-import { pressButton } from '@/__tests__/support/userActions';
+import { pressButton, pressButtonTwice } from '@/__tests__/support/userActions';
 import { createFakeServices } from '@/dev/createFakeServices';
 
 describe('Save sheet', () => {
@@ -43,6 +43,40 @@ describe('Save sheet', () => {
 
     expect(screen.getByText('Scan more of the room')).toBeOnTheScreen();
     expect((await readStoredRecords(services)).spaces).toEqual([]);
+  });
+
+  it('keeps the typed name when it is closed and opened again', async () => {
+    await renderSessionWithItem();
+    await pressButton('Save');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Attic');
+
+    await pressButton('Close');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Attic');
+  });
+
+  it('creates one Space for a double tap', async () => {
+    const services = await renderSessionWithItem();
+    await pressButton('Save');
+    await pressButton('Office');
+
+    await pressButtonTwice('Save Space');
+
+    expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
+    expect((await readStoredRecords(services)).spaces).toHaveLength(1);
+  });
+
+  it('saves after an interruption while the name is typed', async () => {
+    const { arEngine } = await renderSessionWithItem();
+    await pressButton('Save');
+
+    await performAction(() => arEngine.setInterrupted(true));
+    await performAction(() => arEngine.setInterrupted(false));
+    await pressButton('Bedroom');
+    await pressButton('Save Space');
+
+    expect(screen.getByText('Saved “Bedroom”')).toBeOnTheScreen();
   });
 
   it('saves although mapping becomes limited while the name is typed', async () => {
