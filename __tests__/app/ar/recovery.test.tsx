@@ -30,31 +30,48 @@ async function renderTimedOutSpace() {
   return services;
 }
 
+async function openSpaceWithMissingModels() {
+  const missingItems = [1, 2].map(() => createPlacedItem({ modelId: 'missing-model' }));
+  const services = await renderAppWithSpace('Den', [createPlacedItem(), ...missingItems]);
+  await openSpace('Den');
+  return { services, missingItems };
+}
+
 async function beginAlignment(): Promise<void> {
   await pressButton('Place layout by hand');
   await advanceTime(MAPPED_DELAY_MS);
 }
 
 describe('opening a Space', () => {
-  it('shows the thumbnail and the progress, and no items until it relocalizes', async () => {
-    const { arEngine } = await renderAppWithSpace('Den');
+  it('shows the thumbnail while it searches', async () => {
+    await renderAppWithSpace('Den');
+
     await pressButton('Open Den');
 
     expect(screen.getByText('Move slowly around the room')).toBeOnTheScreen();
     expect(screen.getByLabelText('The room when it was saved')).toBeOnTheScreen();
     expect(screen.getByText('Searching')).toBeOnTheScreen();
+  });
+
+  it('shows no items while tracking is limited', async () => {
+    const { arEngine } = await renderAppWithSpace('Den');
+
+    await pressButton('Open Den');
     await advanceTime(RELOCALIZATION_DELAY_MS - 1);
+
     expect(screen.getByText('Limited tracking')).toBeOnTheScreen();
     expect(arEngine.getItems()).toEqual([]);
   });
 
-  it('reports items whose model is missing, and Update keeps their records', async () => {
-    const missingItems = [1, 2].map(() => createPlacedItem({ modelId: 'missing-model' }));
-    const services = await renderAppWithSpace('Den', [createPlacedItem(), ...missingItems]);
+  it('reports items whose model is missing', async () => {
+    const { services } = await openSpaceWithMissingModels();
 
-    await openSpace('Den');
     expect(screen.getByText('2 items could not be restored')).toBeOnTheScreen();
     expect(services.arEngine.getItems()).toHaveLength(1);
+  });
+
+  it('keeps the records of unrestored items on Update', async () => {
+    const { services, missingItems } = await openSpaceWithMissingModels();
 
     await updateSpace();
     const [{ items }] = (await readStoredRecords(services)).spaces;
