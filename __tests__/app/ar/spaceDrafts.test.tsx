@@ -39,7 +39,7 @@ describe('a draft of 1 item whose Space was saved with 3 items since', () => {
     return (await readStoredRecords(services)).spaces[0].items.length;
   }
 
-  it('is labelled as older on Home', () => {
+  it('is labeled as older on Home', () => {
     expect(screen.getByText('1 item · From before your last save')).toBeOnTheScreen();
   });
 
