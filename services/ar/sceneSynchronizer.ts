@@ -46,6 +46,8 @@ export const EMPTY_SCENE: Scene = {
 export interface SceneSynchronizer {
   /** Sends the engine the difference from the previous scene. Objects are compared by identity. */
   renderScene(scene: Scene): void;
+  /** Like `renderScene`, for a change to one item. */
+  renderItem(item: SceneItem): void;
 }
 
 interface SceneSynchronizerOptions {
@@ -64,10 +66,13 @@ export function createSceneSynchronizer({
   onError,
 }: SceneSynchronizerOptions): SceneSynchronizer {
   let renderedScene = EMPTY_SCENE;
+  const renderedItemById = new Map<string, SceneItem>();
 
-  async function renderPlayback(item: SceneItem, previous: ClipPlayback | null): Promise<void> {
-    const { id, playback } = item;
-    if (!playback) return previous ? engine.stopClip(id) : undefined;
+  async function renderPlayback(
+    id: string,
+    playback: ClipPlayback,
+    previous?: ClipPlayback | null,
+  ): Promise<void> {
     if (playback.state === 'finished') return;
 
     const isSameClip = previous?.clipName === playback.clipName && previous.loop === playback.loop;
@@ -101,16 +106,25 @@ export function createSceneSynchronizer({
     }
   }
 
-  function renderItems(items: SceneItem[], previousItems: SceneItem[]): void {
-    const unmatchedItems = new Map(previousItems.map((item) => [item.id, item]));
+  function renderItem(item: SceneItem): void {
+    const previous = renderedItemById.get(item.id);
+    renderedItemById.set(item.id, item);
+    if (previous) updateItem(item, previous);
+    else placeItem(item);
+    if (item.playback) renderPlayback(item.id, item.playback, previous?.playback).catch(onError);
+    else if (previous?.playback) engine.stopClip(item.id).catch(onError);
+  }
+
+  function renderItems(items: SceneItem[]): void {
+    const unmatchedIds = new Set(renderedItemById.keys());
     for (const item of items) {
-      const previous = unmatchedItems.get(item.id);
-      unmatchedItems.delete(item.id);
-      if (previous) updateItem(item, previous);
-      else placeItem(item);
-      renderPlayback(item, previous?.playback ?? null).catch(onError);
+      unmatchedIds.delete(item.id);
+      renderItem(item);
     }
-    for (const itemId of unmatchedItems.keys()) engine.removeItem(itemId).catch(onError);
+    for (const itemId of unmatchedIds) {
+      renderedItemById.delete(itemId);
+      engine.removeItem(itemId).catch(onError);
+    }
   }
 
   function renderPreview(model: SceneModel | null): void {
@@ -120,10 +134,11 @@ export function createSceneSynchronizer({
   }
 
   return {
+    renderItem,
     renderScene(scene) {
       const previous = renderedScene;
       renderedScene = scene;
-      renderItems(scene.items, previous.items);
+      renderItems(scene.items);
       if (scene.selectedItemId !== previous.selectedItemId) {
         engine.select(scene.selectedItemId).catch(onError);
       }

@@ -39,11 +39,13 @@ export function describeScene(
   const { phase, anchoring, tool, sceneModels } = session;
   if (phase === 'coaching') return EMPTY_SCENE;
 
+  const isPoseProvisional = phase === 'aligning';
   const items = getVisibleItems(session, layout).flatMap((item) => {
     const model = sceneModels[item.modelId];
     if (!model) return [];
     const playback = canPlayClips ? getClipPlayback(item, model, session) : null;
-    return [{ ...item, model, playback, isPoseProvisional: phase === 'aligning' }];
+    const { id, transform, scale, heightOffset, rotationY } = item;
+    return [{ id, transform, scale, heightOffset, rotationY, model, playback, isPoseProvisional }];
   });
   if (phase !== 'editing') {
     return { ...EMPTY_SCENE, items, isSurfaceIndicatorVisible: anchoring !== 'anchored' };

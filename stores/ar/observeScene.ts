@@ -1,10 +1,17 @@
-import { createSceneSynchronizer, type SceneModel } from '@/services/ar/sceneSynchronizer';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import {
+  createSceneSynchronizer,
+  type Scene,
+  type SceneModel,
+} from '@/services/ar/sceneSynchronizer';
+import { getSelectedItem, type LayoutState } from '@/stores/layoutStore';
 import type { Unsubscribe } from '@/types/subscription';
 import { hasErrorCode } from '@/utils/appError';
 
 import { describeScene } from './describeScene';
 import { excludeItems } from './sceneModels';
-import type { SessionContext } from './sessionStore';
+import type { SessionContext, SessionState } from './sessionStore';
 
 /** Keeps the engine's scene equal to the stores, so no action needs engine calls of its own. */
 export function observeScene(context: SessionContext, hasPopInAnimation: boolean): Unsubscribe[] {
@@ -30,15 +37,30 @@ export function observeScene(context: SessionContext, hasPopInAnimation: boolean
     onError: reportError,
   });
 
+  function describeLayout(layout: LayoutState): Scene {
+    return describeScene(sessionStore.getState(), layout, services.entitlement.hasProFeatures());
+  }
+
   function renderScene(): void {
-    const canPlayClips = services.entitlement.hasProFeatures();
-    synchronizer.renderScene(
-      describeScene(sessionStore.getState(), layoutStore.getState(), canPlayClips),
-    );
+    synchronizer.renderScene(describeLayout(layoutStore.getState()));
+  }
+
+  function renderSelectedItem(): void {
+    const layout = layoutStore.getState();
+    const item = getSelectedItem(layout);
+    if (item) describeLayout({ ...layout, items: [item] }).items.forEach(synchronizer.renderItem);
+  }
+
+  /** `liveAdjustments` changes on every frame of a gesture, and affects only the selected item. */
+  function handleSessionChange(session: SessionState, previous: SessionState): void {
+    const { liveAdjustments } = session;
+    const hasOtherChanges = !shallow(session, { ...previous, liveAdjustments });
+    if (hasOtherChanges) renderScene();
+    else renderSelectedItem();
   }
 
   return [
-    sessionStore.subscribe(renderScene),
+    sessionStore.subscribe(handleSessionChange),
     layoutStore.subscribe(renderScene),
     services.entitlement.subscribe(renderScene),
   ];
