@@ -1,6 +1,7 @@
 import type { ItemPoses } from '@/types/arEngine';
 import type { Matrix4 } from '@/types/geometry';
 import type { PlacedItem } from '@/types/space';
+import { findMinimum } from '@/utils/arrays';
 import { getDistance, getPosition, invertPose, multiplyPoses } from '@/utils/pose';
 
 /** The rigid transform that takes `previousPose` to `currentPose`. */
@@ -27,16 +28,17 @@ export function restoreItemPoses(items: PlacedItem[], restoredAnchors: ItemPoses
     const restoredPose = restoredAnchors[id];
     return anchorTransform && restoredPose ? [{ id, anchorTransform, restoredPose }] : [];
   });
-  if (anchors.length === 0) return items;
+  const anchorById = new Map(anchors.map((anchor) => [anchor.id, anchor]));
 
   return items.map((item) => {
-    const distances = anchors.map(({ anchorTransform }) =>
-      getDistance(getPosition(anchorTransform), getPosition(item.transform)),
-    );
-    const nearestAnchor = anchors[distances.indexOf(Math.min(...distances))];
-    const { anchorTransform, restoredPose } =
-      anchors.find(({ id }) => id === item.id) ?? nearestAnchor;
-    return applyPoseCorrection(item, getPoseCorrection(anchorTransform, restoredPose));
+    const anchor =
+      anchorById.get(item.id) ??
+      findMinimum(anchors, ({ anchorTransform }) =>
+        getDistance(getPosition(anchorTransform), getPosition(item.transform)),
+      );
+    if (!anchor) return item;
+    const correction = getPoseCorrection(anchor.anchorTransform, anchor.restoredPose);
+    return applyPoseCorrection(item, correction);
   });
 }
 

@@ -1,20 +1,28 @@
 import type { PlacedItem } from '@/types/space';
 
-import type { SessionContext } from './sessionStore';
+import type { SessionContext, SessionState } from './sessionStore';
 
-/** Makes the model available to the scene. Resolves with false if it or its file is missing. */
-export async function loadSceneModel(
+/** Makes the models available to the scene in one update. Resolves with those that were found. */
+async function loadSceneModels(
   { services: { models }, sessionStore }: SessionContext,
-  modelId: string,
-): Promise<boolean> {
-  const model = models.getModel(modelId);
-  const modelUri = await models.getModelUri(modelId);
-  if (!model || modelUri === null) return false;
-  const sceneModel = { modelUri, unitScale: model.unitScale, clips: model.clips };
-  sessionStore.setState(({ sceneModels }) => ({
-    sceneModels: { ...sceneModels, [modelId]: sceneModel },
-  }));
-  return true;
+  modelIds: string[],
+): Promise<SessionState['sceneModels']> {
+  const foundModels: SessionState['sceneModels'] = {};
+  await Promise.all(
+    modelIds.map(async (modelId) => {
+      const model = models.getModel(modelId);
+      const modelUri = await models.getModelUri(modelId);
+      if (!model || modelUri === null) return;
+      foundModels[modelId] = { modelUri, unitScale: model.unitScale, clips: model.clips };
+    }),
+  );
+  sessionStore.setState(({ sceneModels }) => ({ sceneModels: { ...sceneModels, ...foundModels } }));
+  return foundModels;
+}
+
+/** Resolves with false if the model or its file is missing. */
+export async function loadSceneModel(context: SessionContext, modelId: string): Promise<boolean> {
+  return modelId in (await loadSceneModels(context, [modelId]));
 }
 
 /** Takes items out of the layout and its history. Those that were stored keep their records. */
@@ -34,7 +42,7 @@ export function excludeItems(
 
 export async function loadLayoutModels(context: SessionContext): Promise<void> {
   const modelIds = new Set(context.layoutStore.getState().items.map((item) => item.modelId));
-  await Promise.all([...modelIds].map((modelId) => loadSceneModel(context, modelId)));
+  await loadSceneModels(context, [...modelIds]);
   const { sceneModels } = context.sessionStore.getState();
   excludeItems(context, (item) => !sceneModels[item.modelId]);
 }
