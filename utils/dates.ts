@@ -33,5 +33,8 @@ export function formatTimestamp(isoTime: string): string {
 
 /** The local midnight at or before `isoTime`, in ISO 8601. */
 export function getStartOfDay(isoTime: string): string {
-  return dayjs(isoTime).startOf('day').toISOString();
+  // The Gallery calls this for every day, and dayjs takes about eight times as long on Hermes.
+  const date = new Date(isoTime);
+  date.setHours(0, 0, 0, 0);
+  return date.toISOString();
 }
