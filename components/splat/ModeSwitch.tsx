@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
+import { SPACING } from '@/config/designTokens';
 
 import type { ViewerMode } from './viewerProps';
 
@@ -28,5 +29,5 @@ export function ModeSwitch({ mode, onChange }: ModeSwitchProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  control: { width: 236 },
+  control: { width: 228, marginHorizontal: SPACING.xs },
 });

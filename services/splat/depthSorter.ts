@@ -11,9 +11,9 @@ import type { Bounds, SplatScene } from '@/types/splat';
 import { getBoundsCenter, getBoundsRadius, getBoundsSize } from './splatBounds';
 import type { TimeSlicer } from './timeSlicer';
 
-const NEAREST_BUCKET = 2 ** 17 - 1;
+const NEAREST_BUCKET = 2 ** 16 - 1;
 const END_OF_LIST = -1;
-const BATCH_SIZE = 4096;
+const BATCH_SIZE = 3072;
 
 /** Extends the sorted range in front of the percentile bounds, in their radii. */
 const NEAR_MARGIN_RATIO = 0.15;

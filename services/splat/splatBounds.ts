@@ -63,6 +63,7 @@ export async function computeQuantileBounds(
   for (const [axis, column] of positions.entries()) {
     await slicer.yieldIfDue();
     const sample = sampleEvenly(column);
+    await slicer.yieldIfDue();
     bounds.min[axis] = computeQuantile(sample, tailFraction);
     await slicer.yieldIfDue();
     bounds.max[axis] = computeQuantile(sample, 1 - tailFraction);

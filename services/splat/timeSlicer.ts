@@ -16,22 +16,27 @@ export interface TimeSlicer {
 export const LOADING_SLICE_DURATION_MS = 12;
 /** A slice overruns this by up to one batch. */
 const SORT_SLICE_DURATION_MS = 2;
+const SORT_SLICES_PER_FRAME = 4;
 
 function waitForTimer(): Promise<unknown> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/**
- * React Native fires timers once a frame, which would allow one short slice a frame. An idle
- * callback runs as soon as no touch or frame is pending, and the timer keeps it from starving.
- */
-function waitForIdleThread(): Promise<unknown> {
-  return Promise.race([new Promise((resolve) => requestIdleCallback(resolve)), waitForTimer()]);
+function waitForIdleCallback(): Promise<unknown> {
+  return new Promise((resolve) => requestIdleCallback(resolve));
 }
 
-/** For work that must not delay frames. */
+/**
+ * For work that must not delay frames. React Native fires timers once a frame, so timers alone
+ * would allow one short slice a frame. Idle callbacks resume at once and let touches through, but
+ * an unbroken chain of them blocks frames on iOS.
+ */
 export function createSortSlicer(signal: AbortSignal): TimeSlicer {
-  return createTimeSlicer(SORT_SLICE_DURATION_MS, signal, waitForIdleThread);
+  let sliceCount = 0;
+  return createTimeSlicer(SORT_SLICE_DURATION_MS, signal, () => {
+    sliceCount += 1;
+    return sliceCount % SORT_SLICES_PER_FRAME === 0 ? waitForTimer() : waitForIdleCallback();
+  });
 }
 
 export function createTimeSlicer(

@@ -10,6 +10,7 @@ import type { TimeSlicer } from '../timeSlicer';
 const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const BIT_DEPTH = 8;
 const COLOR_TYPE_RGBA = 6;
+const BATCH_ROW_COUNT = 4;
 
 /** Encodes a square image of premultiplied RGBA from 0 to 1. Returns the file's parts in order. */
 export async function encodePng(
@@ -20,10 +21,14 @@ export async function encodePng(
   const parts = [PNG_SIGNATURE, createChunk('IHDR', createImageHeader(sizePixels))];
   const compressor = new Zlib({ level: 3 }, (data) => parts.push(createChunk('IDAT', data)));
   const rowLength = sizePixels * 4;
-  await slicer.runBatches(sizePixels, 1, (row, nextRow) => {
-    const scanline = encodeScanline(pixels.subarray(row * rowLength, nextRow * rowLength));
-    compressor.push(scanline, nextRow === sizePixels);
+  await slicer.runBatches(sizePixels, BATCH_ROW_COUNT, (startRow, endRow) => {
+    for (let row = startRow; row < endRow; row += 1) {
+      compressor.push(encodeScanline(pixels.subarray(row * rowLength, (row + 1) * rowLength)));
+    }
+    // Otherwise fflate buffers its first 128 KB and compresses them in one long block.
+    compressor.flush();
   });
+  compressor.push(new Uint8Array(0), true);
   return [...parts, createChunk('IEND', new Uint8Array(0))];
 }
 
