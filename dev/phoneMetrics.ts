@@ -1,9 +1,5 @@
 import type { Metrics } from 'react-native-safe-area-context';
-
-export interface ViewSize {
-  width: number;
-  height: number;
-}
+import type { ViewSize } from '@/types/geometry';
 
 export const STANDARD_PHONE_SIZE: ViewSize = { width: 393, height: 852 };
 export const SMALL_PHONE_SIZE: ViewSize = { width: 320, height: 568 };

@@ -13,6 +13,12 @@ export interface ScreenPoint {
   y: number;
 }
 
+/** In points. */
+export interface ViewSize {
+  width: number;
+  height: number;
+}
+
 export interface Ray {
   origin: Vector3;
   /** Unit length. */

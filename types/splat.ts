@@ -68,8 +68,3 @@ export interface SplatViewSource {
   getView(): SplatView | null;
   subscribe(listener: () => void): Unsubscribe;
 }
-
-export interface ViewSize {
-  width: number;
-  height: number;
-}

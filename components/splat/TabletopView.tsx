@@ -11,6 +11,7 @@ import { useTabletopSession } from '@/hooks/splat/useTabletopSession';
 import { useServices } from '@/hooks/useServices';
 import { ADVICE_BY_PROBLEM } from '@/services/ar/trackingAdvice';
 
+import { getViewCenter } from '@/utils/viewCenter';
 import { CaptureRow } from './CaptureRow';
 import { GestureSurface } from './GestureSurface';
 import { ModeSwitch } from './ModeSwitch';
@@ -28,7 +29,7 @@ export function TabletopView({
   onRenderError,
 }: ViewerProps): ReactElement {
   const { ArView, arEngine, fileStore } = useServices();
-  const { width, height } = useWindowDimensions();
+  const viewCenter = getViewCenter(useWindowDimensions());
   const session = useTabletopSession(scene, controls.presentation);
   const gesture = useTabletopGesture(session);
   const { phase, isInterrupted, trackingProblem } = useStore(
@@ -38,7 +39,7 @@ export function TabletopView({
   const isPlaced = useStore(session.store, (state) => state.position !== null);
   const canvasRef = useRef<SplatCanvasHandle>(null);
 
-  const placeAtCenter = (): void => session.placeScene({ x: width / 2, y: height / 2 });
+  const placeAtCenter = (): void => session.placeScene(viewCenter);
   const actions = {
     'Turn left': () => session.rotateScene(ROTATION_STEP_RADIANS),
     'Turn right': () => session.rotateScene(-ROTATION_STEP_RADIANS),

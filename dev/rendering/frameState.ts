@@ -3,6 +3,7 @@ import type { FakeArEngine } from '@/dev/FakeArEngine';
 import type { CameraMatrices, MeasurementLine } from '@/types/arEngine';
 import type { Matrix4, Vector3 } from '@/types/geometry';
 import { createPose, getYawTowards } from '@/utils/pose';
+import { getViewCenter } from '@/utils/viewCenter';
 
 const POP_IN_DURATION_MS = 300;
 
@@ -67,7 +68,7 @@ function getGhostStates({ scene, camera }: FakeArEngine, position: Vector3 | nul
 /** Without `hasIndicators`, the frame has only the room and the items, as a photo does. */
 export function getFrameState(engine: FakeArEngine, hasIndicators: boolean): FrameState {
   const { scene, camera } = engine;
-  const viewCenter = { x: camera.viewSize.width / 2, y: camera.viewSize.height / 2 };
+  const viewCenter = getViewCenter(camera.viewSize);
   const canShowSurfaces = hasIndicators && engine.hasPlane();
   const centerPosition = canShowSurfaces ? camera.findSurfacePosition(viewCenter) : null;
   const outlinedItemId = hasIndicators ? scene.selectedItemId : null;

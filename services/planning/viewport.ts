@@ -1,7 +1,8 @@
-import type { PlanPoint, ScreenPoint } from '@/types/geometry';
+import type { PlanPoint, ScreenPoint, ViewSize } from '@/types/geometry';
 import { clampNumber } from '@/utils/numbers';
 import { addPoints, rotatePoint, scalePoint, subtractPoints } from '@/utils/planPoints';
 import type { OrientedRectangle } from '@/utils/polygons';
+import { getViewCenter } from '@/utils/viewCenter';
 
 export const MIN_POINTS_PER_METER = 5;
 const MAX_POINTS_PER_METER = 1000;
@@ -17,12 +18,10 @@ export interface Projection {
   pointsPerMeter: number;
 }
 
-/** The visible part of the drawing. `width` and `height` are in points. */
-export interface Viewport extends Projection {
+/** The visible part of the drawing. */
+export interface Viewport extends Projection, ViewSize {
   /** In world space. */
   center: PlanPoint;
-  width: number;
-  height: number;
 }
 
 /** In drawing space. */
@@ -43,13 +42,9 @@ export function getWorldPoint({ x, y }: ScreenPoint, viewport: Viewport): PlanPo
   return rotatePoint(scalePoint([left + x, top + y], 1 / viewport.pointsPerMeter), viewport.yaw);
 }
 
-export function getViewportCenter({ width, height }: Viewport): ScreenPoint {
-  return { x: width / 2, y: height / 2 };
-}
-
 /** Moves the drawing by `offset`. */
 export function panViewport(viewport: Viewport, offset: ScreenPoint): Viewport {
-  const { x, y } = getViewportCenter(viewport);
+  const { x, y } = getViewCenter(viewport);
   return { ...viewport, center: getWorldPoint({ x: x - offset.x, y: y - offset.y }, viewport) };
 }
 

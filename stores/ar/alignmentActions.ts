@@ -5,9 +5,10 @@ import type { Vector3 } from '@/types/geometry';
 import type { Unsubscribe } from '@/types/subscription';
 import { getPosition } from '@/utils/pose';
 
+import { getViewCenter } from '@/utils/viewCenter';
 import type { DraftWriter } from './draftWriter';
 import { findNudgeOffset } from './engineQueries';
-import { dispatchSessionEvent, getViewCenter, type SessionContext } from './sessionStore';
+import { dispatchSessionEvent, type SessionContext } from './sessionStore';
 
 /** "Place layout by hand". The layout store keeps the earlier poses until `confirmAlignment`. */
 export interface AlignmentActions {
@@ -25,7 +26,7 @@ export function createAlignmentActions(
   const { services, sessionStore, layoutStore, reportError } = context;
 
   async function findInitialPosition(): Promise<Vector3> {
-    const { x, y } = getViewCenter(sessionStore.getState());
+    const { x, y } = getViewCenter(sessionStore.getState().viewSize);
     const hit = await services.arEngine.hitTest(x, y);
     if (hit) return hit.position;
     const surfaces = await services.arEngine.getSurfaces();

@@ -2,6 +2,7 @@ import { resolveSessionSource, type SessionSource } from '@/services/ar/sessionS
 import { createLayoutStore, type LayoutStore } from '@/stores/layoutStore';
 import type { PaywallState } from '@/stores/paywallStore';
 import type { ToastState } from '@/stores/toastStore';
+import type { ViewSize } from '@/types/geometry';
 import type { RootStackParamList } from '@/types/navigation';
 import type { AppServices } from '@/types/services/appServices';
 import type { Unsubscribe } from '@/types/subscription';
@@ -12,12 +13,7 @@ import { createDraftWriter } from './draftWriter';
 import { createItemActions, type ItemActions } from './itemActions';
 import { observeScene } from './observeScene';
 import { createSaveActions, type SaveActions } from './saveActions';
-import {
-  createSessionStore,
-  type SessionContext,
-  type SessionStore,
-  type ViewSize,
-} from './sessionStore';
+import { createSessionStore, type SessionContext, type SessionStore } from './sessionStore';
 import { createToolActions, type ToolActions } from './toolActions';
 import { createTouchActions, type TouchActions } from './touchActions';
 import { createTrackingActions, type TrackingActions } from './trackingActions';

@@ -12,7 +12,7 @@ import type { Alignment } from '@/services/layout/alignment';
 import { hasUnsavedEdits, type LayoutState, type LayoutStore } from '@/stores/layoutStore';
 import type { ToastState } from '@/stores/toastStore';
 import type { ItemAdjustments, MeasurementLine } from '@/types/arEngine';
-import type { ScreenPoint } from '@/types/geometry';
+import type { ViewSize } from '@/types/geometry';
 import type { AppServices } from '@/types/services/appServices';
 import type { PlacedItem, Surface } from '@/types/space';
 
@@ -21,12 +21,6 @@ export type SessionTool =
   | { name: 'select' | 'itemList' }
   | { name: 'place'; modelId: string }
   | { name: 'measure'; line: MeasurementLine | null; isComplete: boolean };
-
-/** In points. */
-export interface ViewSize {
-  width: number;
-  height: number;
-}
 
 export interface SessionState extends SessionStatus {
   /** The Space that "Update" writes to. */
@@ -82,10 +76,6 @@ export function createSessionStore(
 
 export function dispatchSessionEvent(sessionStore: SessionStore, event: SessionEvent): void {
   sessionStore.setState((state) => reduceSession(state, event));
-}
-
-export function getViewCenter({ viewSize }: SessionState): ScreenPoint {
-  return { x: viewSize.width / 2, y: viewSize.height / 2 };
 }
 
 /** A new session whose items were all deleted again has nothing to lose. */

@@ -2,9 +2,10 @@ import type { ScreenPoint } from '@/types/geometry';
 import { AppError } from '@/utils/appError';
 import { createPose, getDistance, getYawTowards } from '@/utils/pose';
 
+import { getViewCenter } from '@/utils/viewCenter';
 import { findSurfacePosition } from './engineQueries';
 import { loadSceneModel } from './sceneModels';
-import { getViewCenter, type SessionContext, type SessionTool } from './sessionStore';
+import type { SessionContext, SessionTool } from './sessionStore';
 
 /** A `point` defaults to the center of the view, where the ghost and the reticle are. */
 export interface ToolActions {
@@ -25,7 +26,7 @@ export interface ToolActions {
 export function createToolActions(context: SessionContext): ToolActions {
   const { services, sessionStore, layoutStore, reportError } = context;
   const { arEngine, haptics } = services;
-  const getCenter = (): ScreenPoint => getViewCenter(sessionStore.getState());
+  const getCenter = (): ScreenPoint => getViewCenter(sessionStore.getState().viewSize);
 
   function openTool(tool: SessionTool): void {
     layoutStore.getState().selectItem(null);

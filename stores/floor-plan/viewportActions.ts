@@ -1,7 +1,6 @@
 import { getPlanBounds } from '@/services/planning/planBounds';
 import {
   fitViewport,
-  getViewportCenter,
   isPointVisible,
   panViewport,
   type Viewport,
@@ -12,6 +11,7 @@ import type { ScreenPoint } from '@/types/geometry';
 import { projectToPlan } from '@/utils/planPoints';
 import { getPosition } from '@/utils/pose';
 
+import { getViewCenter } from '@/utils/viewCenter';
 import type { PlanContext } from './canvasStore';
 
 /** Room for the dimension lines, and above and below them for the canvas's controls. */
@@ -60,7 +60,7 @@ export function createViewportActions(context: PlanContext): ViewportActions {
     commitViewport: () => renderViewport(getViewport()),
     panPlan: (offset) => renderViewport(panViewport(getViewport(), offset)),
     zoomPlan: (ratio) =>
-      renderViewport(zoomViewport(getViewport(), ratio, getViewportCenter(getViewport()))),
+      renderViewport(zoomViewport(getViewport(), ratio, getViewCenter(getViewport()))),
     revealSelection() {
       const item = getSelectedItem(layoutStore.getState());
       if (!item) return;

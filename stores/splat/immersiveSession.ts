@@ -16,13 +16,8 @@ import {
   zoomCamera,
 } from '@/services/splat/viewer/orbitCamera';
 import { getFitScale, getPresetScale } from '@/services/splat/viewer/presetScale';
-import type {
-  Bounds,
-  SplatPresentation,
-  SplatView,
-  SplatViewSource,
-  ViewSize,
-} from '@/types/splat';
+import type { ViewSize } from '@/types/geometry';
+import type { Bounds, SplatPresentation, SplatView, SplatViewSource } from '@/types/splat';
 import type { Unsubscribe } from '@/types/subscription';
 
 const ORBIT_RADIANS_PER_POINT = 0.007;

@@ -2,8 +2,7 @@
 import { mat4, vec3 } from 'gl-matrix';
 
 import { INITIAL_ORBIT_PITCH, INITIAL_ORBIT_YAW } from '@/config/splatViewer';
-import type { Matrix4, Vector3 } from '@/types/geometry';
-import type { ViewSize } from '@/types/splat';
+import type { Matrix4, Vector3, ViewSize } from '@/types/geometry';
 import { clampNumber } from '@/utils/numbers';
 
 /** Across the view's longer side. */
