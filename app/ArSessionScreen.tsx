@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { BlockedScreen } from '@/components/ar/BlockedScreen';
 import { CameraGate } from '@/components/ar/CameraGate';
 import { MESSAGE_BY_FAILURE_REASON } from '@/components/ar/failureMessages';
 import { SceneView } from '@/components/ar/SceneView';
 import { SessionOverlay } from '@/components/ar/SessionOverlay';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { BlockedScreen } from '@/components/ui/BlockedScreen';
 import { CameraFrame } from '@/components/ui/CameraFrame';
 import { ArSessionContext } from '@/contexts/ArSessionContext';
 import { useRunningSession } from '@/hooks/ar/useRunningSession';

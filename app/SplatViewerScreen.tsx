@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { BlockedScreen } from '@/components/ar/BlockedScreen';
 import { SplatViewer } from '@/components/splat/SplatViewer';
+import { BlockedScreen } from '@/components/ui/BlockedScreen';
 import { useModel } from '@/hooks/useStoredData';
 import type { RootScreenProps } from '@/types/navigation';
 

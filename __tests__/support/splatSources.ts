@@ -11,27 +11,31 @@ import type { ScaleEncoding, SplatScene } from '@/types/splat';
 export const PROPERTY_PARAMETERS = { seed: 20270109, numRuns: 200 };
 export const UNLIMITED_SLICER = createTimeSlicer(Infinity, new AbortController().signal);
 
-function arbitraryNumber(min: number, max: number): fc.Arbitrary<number> {
+function createNumberArbitrary(min: number, max: number): fc.Arbitrary<number> {
   return fc.integer({ min: 0, max: 10_000 }).map((step) => min + ((max - min) * step) / 10_000);
 }
 
-function arbitraryVector(min: number, max: number): fc.Arbitrary<Vector3> {
-  return fc.tuple(arbitraryNumber(min, max), arbitraryNumber(min, max), arbitraryNumber(min, max));
+function createVectorArbitrary(min: number, max: number): fc.Arbitrary<Vector3> {
+  return fc.tuple(
+    createNumberArbitrary(min, max),
+    createNumberArbitrary(min, max),
+    createNumberArbitrary(min, max),
+  );
 }
 
 const arbitraryRotation = fc
-  .tuple(arbitraryNumber(0.01, 1), arbitraryVector(-1, 1))
+  .tuple(createNumberArbitrary(0.01, 1), createVectorArbitrary(-1, 1))
   .map(([w, [x, y, z]]): Gaussian['rotation'] => {
     const length = Math.hypot(w, x, y, z);
     return [w / length, x / length, y / length, z / length];
   });
 
 export const arbitraryGaussian: fc.Arbitrary<Gaussian> = fc.record({
-  position: arbitraryVector(-10, 10),
-  scale: arbitraryVector(0.001, 1),
+  position: createVectorArbitrary(-10, 10),
+  scale: createVectorArbitrary(0.001, 1),
   rotation: arbitraryRotation,
-  color: arbitraryVector(0, 1),
-  opacity: arbitraryNumber(0, 1),
+  color: createVectorArbitrary(0, 1),
+  opacity: createNumberArbitrary(0, 1),
 });
 
 export const arbitraryGaussians = fc.array(arbitraryGaussian, { minLength: 1, maxLength: 8 });
@@ -70,7 +74,7 @@ export async function decodeFile(
   return gaussians;
 }
 
-export function createScene(
+export function createSplatScene(
   gaussians: Gaussian[],
   maxCount = gaussians.length,
 ): Promise<SplatScene> {

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { BlockedScreen } from '@/components/ui/BlockedScreen';
 import { CAMERA_PALETTE } from '@/config/designTokens';
 import { useCameraPermission } from '@/hooks/ar/useCameraPermission';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
-import { BlockedScreen } from './BlockedScreen';
 import { OpenSettingsButton } from './OpenSettingsButton';
 
 interface CameraGateProps {

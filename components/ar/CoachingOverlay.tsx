@@ -7,18 +7,19 @@ import { Typography } from '@/components/ui/Typography';
 import { GUTTER, RADIUS, SPACING } from '@/config/designTokens';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
+import { ADVICE_BY_PROBLEM, type TrackingProblem } from '@/services/ar/trackingAdvice';
 import { CoachingIllustration } from './CoachingIllustration';
 
 const TITLE = 'Move slowly to find a surface';
+const DEFAULT_ADVICE = 'Point the camera at the floor or a table.';
 
 interface CoachingOverlayProps {
-  advice?: string;
+  trackingProblem: TrackingProblem | null;
 }
 
 /** Centers itself over its parent, and lets touches through. */
-export function CoachingOverlay({
-  advice = 'Point the camera at the floor or a table.',
-}: CoachingOverlayProps): ReactElement {
+export function CoachingOverlay({ trackingProblem }: CoachingOverlayProps): ReactElement {
+  const advice = trackingProblem ? ADVICE_BY_PROBLEM[trackingProblem].title : DEFAULT_ADVICE;
   useAnnouncement(`${TITLE}. ${advice}`);
   return (
     <CameraPalette>

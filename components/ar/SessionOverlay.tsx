@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { CameraOverlay } from '@/components/ui/CameraOverlay';
 import { useLayoutState, useSessionState } from '@/hooks/ar/useArSession';
 import { useStores } from '@/hooks/useStores';
-import { ADVICE_BY_PROBLEM } from '@/services/ar/trackingAdvice';
 
 import { AlignmentPanel } from './AlignmentPanel';
 import { CoachingOverlay } from './CoachingOverlay';
@@ -22,7 +21,7 @@ function SessionCoaching(): ReactElement | null {
   const isVisible = useSessionState((state) => state.phase === 'coaching' && !state.isInterrupted);
   const problem = useSessionState((state) => state.trackingProblem);
   if (!isVisible) return null;
-  return <CoachingOverlay advice={problem ? ADVICE_BY_PROBLEM[problem].title : undefined} />;
+  return <CoachingOverlay trackingProblem={problem} />;
 }
 
 function TopNotices(): ReactElement | null {

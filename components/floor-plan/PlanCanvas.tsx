@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { GestureSurface } from '@/components/splat/GestureSurface';
+import { GestureSurface } from '@/components/ui/GestureSurface';
 import { Panel } from '@/components/ui/Panel';
 import { RADIUS } from '@/config/designTokens';
 import { useCanvasState, useFloorPlan } from '@/hooks/floor-plan/useFloorPlan';

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { GestureSurface } from '@/components/ui/GestureSurface';
 import { IconButton } from '@/components/ui/IconButton';
 import { useImmersiveSession } from '@/hooks/splat/useImmersiveSession';
 import { useOrbitGesture } from '@/hooks/splat/useOrbitGesture';
@@ -8,7 +9,6 @@ import type { Model } from '@/types/model';
 import { formatCount } from '@/utils/formatting';
 
 import { CaptureRow } from './CaptureRow';
-import { GestureSurface } from './GestureSurface';
 import { ModeSwitch } from './ModeSwitch';
 import { PresentationChips } from './PresentationChips';
 import { SceneCaption } from './SceneCaption';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { BlockedScreen } from '@/components/ar/BlockedScreen';
 import { CameraGate } from '@/components/ar/CameraGate';
 import { MESSAGE_BY_FAILURE_REASON } from '@/components/ar/failureMessages';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { BlockedScreen } from '@/components/ui/BlockedScreen';
 import { useSplatPresentation } from '@/hooks/splat/useSplatPresentation';
 import { useSplatScene } from '@/hooks/splat/useSplatScene';
 import { useServices } from '@/hooks/useServices';

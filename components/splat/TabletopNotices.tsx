@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { INTERRUPTION_MESSAGE } from '@/components/ar/failureMessages';
 import { Banner } from '@/components/ui/Banner';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSettings } from '@/hooks/useStoredData';
@@ -16,9 +17,7 @@ function getWarning({ phase, isInterrupted, trackingProblem }: SessionStatus): U
   if (phase === 'failed') {
     return { title: 'The camera stopped', detail: 'Start over, or switch to Immersive.' };
   }
-  if (isInterrupted) {
-    return { title: 'AR is paused', detail: 'It continues when the camera is back.' };
-  }
+  if (isInterrupted) return INTERRUPTION_MESSAGE;
   if (phase === 'relocalizing') {
     return { title: 'Move slowly around the room', detail: 'Point at where you left the scene.' };
   }

@@ -4,16 +4,15 @@ import { useStore } from 'zustand';
 
 import { CoachingOverlay } from '@/components/ar/CoachingOverlay';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { GestureSurface } from '@/components/ui/GestureSurface';
 import { IconButton } from '@/components/ui/IconButton';
 import { ROTATION_STEP_RADIANS } from '@/config/editing';
 import { useTabletopGesture } from '@/hooks/splat/useTabletopGesture';
 import { useTabletopSession } from '@/hooks/splat/useTabletopSession';
 import { useServices } from '@/hooks/useServices';
-import { ADVICE_BY_PROBLEM } from '@/services/ar/trackingAdvice';
 
 import { getViewCenter } from '@/utils/viewCenter';
 import { CaptureRow } from './CaptureRow';
-import { GestureSurface } from './GestureSurface';
 import { ModeSwitch } from './ModeSwitch';
 import { PresentationChips } from './PresentationChips';
 import { SplatCanvas, type SplatCanvasHandle, writeCanvasSnapshot } from './SplatCanvas';
@@ -105,9 +104,7 @@ export function TabletopView({
         style={StyleSheet.absoluteFill}
       />
       {phase === 'coaching' && !isInterrupted && (
-        <CoachingOverlay
-          advice={trackingProblem ? ADVICE_BY_PROBLEM[trackingProblem].title : undefined}
-        />
+        <CoachingOverlay trackingProblem={trackingProblem} />
       )}
     </ViewerFrame>
   );

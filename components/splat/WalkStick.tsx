@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { GestureSurface } from '@/components/ui/GestureSurface';
 import { Icon } from '@/components/ui/Icon';
 import { CAMERA_PALETTE, MIN_TOUCH_TARGET, RADIUS, SHADOW, SPACING } from '@/config/designTokens';
 import type { ImmersiveSession, StickDeflection } from '@/stores/splat/immersiveSession';
 import type { ScreenPoint } from '@/types/geometry';
-
-import { GestureSurface } from './GestureSurface';
 
 const STICK_SIZE = 92;
 const KNOB_TRAVEL = 30;

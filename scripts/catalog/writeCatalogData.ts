@@ -1,7 +1,6 @@
 import { statSync, writeFileSync } from 'node:fs';
 
-import { format, resolveConfig } from 'prettier';
-
+import { formatSource } from '../formatSource';
 import { assembleModel } from './assembleModel';
 import { getAssetPaths } from './assetPaths';
 import type { ModelDefinition } from './types';
@@ -48,10 +47,6 @@ function formatAssetModule(definitions: ModelDefinition[]): string {
     export const FURNITURE_ASSETS: Record<string, ModelAssets> = {
       ${properties.join('\n')}
     };`;
-}
-
-async function formatSource(filepath: string, source: string): Promise<string> {
-  return format(source, { ...(await resolveConfig(filepath)), filepath });
 }
 
 /** Writes the two generated files that data/furnitureCatalog.ts combines. */

@@ -2,7 +2,6 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { format, resolveConfig } from 'prettier';
 import { type Color, Matrix4, Quaternion, Vector3 } from 'three';
 
 import { getBoundsSize } from '@/services/splat/splatBounds';
@@ -10,6 +9,7 @@ import { readSplatScene } from '@/services/splat/splatScene';
 import { renderSplatThumbnail } from '@/services/splat/thumbnail/splatThumbnail';
 import { createTimeSlicer } from '@/services/splat/timeSlicer';
 
+import { formatSource } from '../formatSource';
 import { createRandomGenerator } from '../seededRandom';
 import { createRowSource, encodeDotSplat, type Gaussian } from '../splatEncoding';
 import { sampleBuildings } from './buildings';
@@ -58,11 +58,10 @@ async function buildSampleSplat(): Promise<void> {
     boundsMeters: getBoundsSize(scene.bounds).map((size) => Number(size.toFixed(2))),
     fileSizeBytes: rows.length,
   };
-  const formatOptions = { ...(await resolveConfig(MANIFEST_PATH)), filepath: MANIFEST_PATH };
 
   await writeFile(SCENE_PATH, rows);
   await writeFile(THUMBNAIL_PATH, await renderSplatThumbnail(scene, slicer, THUMBNAIL_SIZE_PIXELS));
-  await writeFile(MANIFEST_PATH, await format(JSON.stringify(manifest), formatOptions));
+  await writeFile(MANIFEST_PATH, await formatSource(MANIFEST_PATH, JSON.stringify(manifest)));
   console.log(`Wrote ${surfels.length} splats (${rows.length} bytes) to ${SCENE_PATH}`);
 }
 

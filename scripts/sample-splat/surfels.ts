@@ -5,7 +5,7 @@ import { Color, Vector3 } from 'three';
 const SIGMA_PER_SPACING = 0.62;
 const LENGTH_SEGMENT_COUNT = 16;
 
-export const FULL_TURN = 2 * Math.PI;
+const FULL_TURN = 2 * Math.PI;
 
 export interface Surfel {
   position: Vector3;

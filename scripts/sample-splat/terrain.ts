@@ -50,7 +50,7 @@ const PATHS = [
 ];
 
 /** From about -1 to 1, with features of `wavelength` meters. */
-export function sampleSpatialNoise({ x, y, z }: Vector3, wavelength: number): number {
+function sampleSpatialNoise({ x, y, z }: Vector3, wavelength: number): number {
   const period = 64 * wavelength;
   return sampleFractalNoise((x + 0.6 * y) / period, (z + 0.8 * y) / period, [64, 64]);
 }

@@ -8,7 +8,7 @@ import { getBoundsCenter, mapAxes } from './splatBounds';
 
 export const UPRIGHT_ORIENTATION: SplatOrientation = { flipCount: 0, rotationCount: 0 };
 
-const QUARTER_TURN = Math.PI / 2;
+const QUARTER_TURN_RADIANS = Math.PI / 2;
 
 export function addFlip(orientation: SplatOrientation): SplatOrientation {
   return { ...orientation, flipCount: (orientation.flipCount + 1) % 4 };
@@ -25,8 +25,8 @@ export function addRotation(orientation: SplatOrientation): SplatOrientation {
 export function createOrientationMatrix(bounds: Bounds, orientation: SplatOrientation): Matrix4 {
   const [x, y, z] = getBoundsCenter(bounds);
   const matrix: Matrix4 = [];
-  mat4.fromYRotation(matrix, orientation.rotationCount * QUARTER_TURN);
-  mat4.rotateX(matrix, matrix, -orientation.flipCount * QUARTER_TURN);
+  mat4.fromYRotation(matrix, orientation.rotationCount * QUARTER_TURN_RADIANS);
+  mat4.rotateX(matrix, matrix, -orientation.flipCount * QUARTER_TURN_RADIANS);
   mat4.rotateZ(matrix, matrix, Math.PI);
   mat4.translate(matrix, matrix, [-x, -y, -z]);
   return matrix;

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { createGaussian, createGaussianSequence } from '@/__tests__/support/splatFiles';
 import {
   arbitraryGaussian,
-  createScene,
+  createSplatScene,
   PROPERTY_PARAMETERS,
   UNLIMITED_SLICER,
 } from '@/__tests__/support/splatSources';
@@ -16,7 +16,7 @@ import { createPose, getPosition, multiplyPoses } from '@/utils/pose';
 const ALONG_X_MATRIX = createPose([0, 0, -10], Math.PI / 2);
 
 async function sortGaussians(gaussians: Gaussian[], ...matrices: Matrix4[]): Promise<number[]> {
-  const sorter = new DepthSorter(await createScene(gaussians));
+  const sorter = new DepthSorter(await createSplatScene(gaussians));
   const order = new Uint32Array(gaussians.length);
   for (const matrix of matrices) await sorter.sortSplats(matrix, order, UNLIMITED_SLICER);
   return [...order];

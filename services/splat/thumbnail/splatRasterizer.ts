@@ -30,7 +30,7 @@ export interface RasterView {
 }
 
 /** A projected Gaussian: its mean and covariance in pixels. */
-interface Footprint {
+interface ProjectedSplat {
   centerX: number;
   centerY: number;
   varianceX: number;
@@ -74,7 +74,7 @@ function projectSplat(
   floats: Float32Array,
   splatIndex: number,
   matrix: Matrix4,
-): Footprint {
+): ProjectedSplat {
   const wordOffset = splatIndex * ROW_WORD_LENGTH;
   const rotation = decodeRotation(rows, splatIndex * ROW_BYTE_LENGTH + ROTATION_BYTE_OFFSET);
   let varianceX = DILATION_VARIANCE;
@@ -119,7 +119,7 @@ function decodeRotation(rows: Uint8Array, byteOffset: number): number[] {
 function blendFootprint(
   pixels: Float32Array,
   sizePixels: number,
-  { centerX, centerY, varianceX, varianceY, covariance }: Footprint,
+  { centerX, centerY, varianceX, varianceY, covariance }: ProjectedSplat,
   rows: Uint8Array,
   colorOffset: number,
 ): number {

@@ -13,7 +13,7 @@ const MIN_DISTANCE = 0.02;
 /** At this distance the subject is still about 20 points wide. */
 const MAX_DISTANCE = 60;
 /** With the target this close, orbiting amounts to looking around. */
-export const WALKING_DISTANCE = 0.2;
+const WALKING_DISTANCE = 0.2;
 /** These leave room for the controls, and for the splats beyond the percentile bounds. */
 const FRAMED_WIDTH_FRACTION = 0.92;
 const FRAMED_HEIGHT_FRACTION = 0.43;
@@ -53,7 +53,7 @@ export function createFramingCamera(subjectSize: Vector3, viewSize: ViewSize): O
 }
 
 /** Converts a direction from view space, where +X is right and +Z points backwards. */
-function toWorldDirection({ yaw, pitch }: OrbitCamera, direction: Vector3): Vector3 {
+function convertToWorldDirection({ yaw, pitch }: OrbitCamera, direction: Vector3): Vector3 {
   const rotated: Vector3 = [0, 0, 0];
   vec3.rotateX(rotated, direction, [0, 0, 0], -pitch);
   vec3.rotateY(rotated, rotated, [0, 0, 0], yaw);
@@ -81,8 +81,11 @@ export function rotateAroundEye(
   pitchDelta: number,
 ): OrbitCamera {
   const rotated = orbitAroundTarget(camera, yawDelta, pitchDelta);
-  const targetAtEye = translateCamera(rotated, toWorldDirection(camera, [0, 0, camera.distance]));
-  return translateCamera(targetAtEye, toWorldDirection(rotated, [0, 0, -camera.distance]));
+  const targetAtEye = translateCamera(
+    rotated,
+    convertToWorldDirection(camera, [0, 0, camera.distance]),
+  );
+  return translateCamera(targetAtEye, convertToWorldDirection(rotated, [0, 0, -camera.distance]));
 }
 
 /** Moves what is at the target's depth by this many points on the screen. */
@@ -94,7 +97,7 @@ export function panCamera(
 ): OrbitCamera {
   const unitsPerPoint = camera.distance / getFocalLength(viewSize);
   const offset: Vector3 = [-deltaX * unitsPerPoint, deltaY * unitsPerPoint, 0];
-  return translateCamera(camera, toWorldDirection(camera, offset));
+  return translateCamera(camera, convertToWorldDirection(camera, offset));
 }
 
 /** A `ratio` above 1 moves closer. */
@@ -115,11 +118,11 @@ export function walkCamera(
   if (camera.distance <= WALKING_DISTANCE) {
     return translateCamera(
       camera,
-      toWorldDirection(levelCamera, [rightDistance, 0, -forwardDistance]),
+      convertToWorldDirection(levelCamera, [rightDistance, 0, -forwardDistance]),
     );
   }
   return {
-    ...translateCamera(camera, toWorldDirection(levelCamera, [rightDistance, 0, 0])),
+    ...translateCamera(camera, convertToWorldDirection(levelCamera, [rightDistance, 0, 0])),
     distance: clampNumber(camera.distance - forwardDistance, WALKING_DISTANCE, MAX_DISTANCE),
   };
 }

@@ -21,16 +21,18 @@ import { getPlyValues } from '@/scripts/splatEncoding';
 const FORMATS = ['ascii', 'binary_little_endian', 'binary_big_endian'] as const;
 const VALID_RECORD = getPlyValues(createGaussian({ opacity: 0.5 }));
 
-function arbitraryProperties(splatTypes: PlyTypeName[], extraTypes: PlyTypeName[]) {
-  const arbitraryProperty = (name: string, types: PlyTypeName[]) =>
+function createPropertiesArbitrary(splatTypes: PlyTypeName[], extraTypes: PlyTypeName[]) {
+  const createPropertyArbitrary = (name: string, types: PlyTypeName[]) =>
     fc.tuple(fc.constant(name), fc.constantFrom(...types));
   return fc
     .tuple(fc.constantFrom(0, 9, 24, 45), fc.subarray(['nx', 'ny', 'nz', 'red', 'state']))
     .chain(([harmonicCount, extraNames]) => {
       const harmonicNames = Array.from({ length: harmonicCount }, (_, index) => `f_rest_${index}`);
       return fc.tuple(
-        ...Object.keys(VALID_RECORD).map((name) => arbitraryProperty(name, splatTypes)),
-        ...[...harmonicNames, ...extraNames].map((name) => arbitraryProperty(name, extraTypes)),
+        ...Object.keys(VALID_RECORD).map((name) => createPropertyArbitrary(name, splatTypes)),
+        ...[...harmonicNames, ...extraNames].map((name) =>
+          createPropertyArbitrary(name, extraTypes),
+        ),
       );
     })
     .chain((properties) => fc.shuffledSubarray(properties, { minLength: properties.length }));
@@ -45,8 +47,8 @@ test('decodes any property order, type, byte order, line ending and extra elemen
     fc.asyncProperty(
       arbitraryGaussians,
       fc.oneof(
-        arbitraryProperties(['float'], ['float']),
-        arbitraryProperties(['float', 'float32', 'double'], ['uchar', 'short', 'float']),
+        createPropertiesArbitrary(['float'], ['float']),
+        createPropertiesArbitrary(['float', 'float32', 'double'], ['uchar', 'short', 'float']),
       ),
       fc.record({ format: fc.constantFrom(...FORMATS), lineEnding: fc.constantFrom('\n', '\r\n') }),
       fc.subarray([createElement('version', [{ major: 1 }, { major: 2 }], 'uchar')]),

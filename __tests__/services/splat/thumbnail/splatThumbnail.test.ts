@@ -1,7 +1,7 @@
 import { PNG } from 'pngjs';
 
 import { createGaussian } from '@/__tests__/support/splatFiles';
-import { createScene, UNLIMITED_SLICER } from '@/__tests__/support/splatSources';
+import { createSplatScene, UNLIMITED_SLICER } from '@/__tests__/support/splatSources';
 import type { Gaussian } from '@/scripts/splatEncoding';
 import { renderSplatThumbnail } from '@/services/splat/thumbnail/splatThumbnail';
 
@@ -12,7 +12,7 @@ const FRAMING_GAUSSIANS = [
 ];
 
 async function renderPixels(...gaussians: Gaussian[]) {
-  const scene = await createScene([...FRAMING_GAUSSIANS, ...gaussians]);
+  const scene = await createSplatScene([...FRAMING_GAUSSIANS, ...gaussians]);
   const { data, width } = PNG.sync.read(
     Buffer.concat(await renderSplatThumbnail(scene, UNLIMITED_SLICER, 100)),
   );

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { createGaussianSequence } from '@/__tests__/support/splatFiles';
-import { createScene } from '@/__tests__/support/splatSources';
+import { createSplatScene } from '@/__tests__/support/splatSources';
 import { startRenderLoop } from '@/services/splat/viewer/renderLoop';
 import { createPose } from '@/utils/pose';
 
@@ -12,7 +12,7 @@ async function startLoop() {
   const presentFrame = jest.fn();
   const onError = jest.fn();
   const stopLoop = startRenderLoop({
-    scene: await createScene(createGaussianSequence(3)),
+    scene: await createSplatScene(createGaussianSequence(3)),
     viewSource: {
       subscribe: store.subscribe,
       getView: () => ({

@@ -2,10 +2,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
-import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { GUTTER, SPACING } from '@/config/designTokens';
+import { EmptyState } from './EmptyState';
+import { IconButton } from './IconButton';
+import { ScreenFrame } from './ScreenFrame';
 
 interface BlockedScreenProps extends ComponentProps<typeof EmptyState> {
   onClose(): void;
