@@ -3,6 +3,7 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 
 import type { ArSession } from '@/stores/ar/createArSession';
 
+import { createTwoFingerRecognizers } from './twoFingerRecognizers';
 import { useArSession } from './useArSession';
 
 function createSceneGesture({ touches, twoFingers }: ArSession): ComposedGesture {
@@ -24,18 +25,10 @@ function createSceneGesture({ touches, twoFingers }: ArSession): ComposedGesture
     .onStart(() => touches.beginDrag())
     .onUpdate(({ x, y }) => touches.moveDrag({ x, y }))
     .onEnd(() => touches.endDrag());
-  const pinch = Gesture.Pinch()
-    .withTestId('scene-pinch')
-    .runOnJS(true)
-    .onStart(() => beginTwoFingerRecognizer())
-    .onUpdate(({ scale }) => twoFingers.updateGesture({ pinchRatio: scale }))
-    .onEnd(() => twoFingers.endRecognizer());
-  const twist = Gesture.Rotation()
-    .withTestId('scene-twist')
-    .runOnJS(true)
-    .onStart(() => beginTwoFingerRecognizer())
-    .onUpdate(({ rotation }) => twoFingers.updateGesture({ twistAngle: rotation }))
-    .onEnd(() => twoFingers.endRecognizer());
+  const [pinch, twist] = createTwoFingerRecognizers('scene', {
+    ...twoFingers,
+    beginRecognizer: beginTwoFingerRecognizer,
+  });
 
   return Gesture.Race(tap, Gesture.Simultaneous(drag, pinch, twist));
 }

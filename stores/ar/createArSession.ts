@@ -1,4 +1,5 @@
 import { resolveSessionSource, type SessionSource } from '@/services/ar/sessionSource';
+import type { TwoFingerTracker } from '@/services/ar/twoFingerTracker';
 import { createLayoutStore, type LayoutStore } from '@/stores/layoutStore';
 import type { PaywallState } from '@/stores/paywallStore';
 import type { ToastState } from '@/stores/toastStore';
@@ -17,7 +18,7 @@ import { createSessionStore, type SessionContext, type SessionStore } from './se
 import { createToolActions, type ToolActions } from './toolActions';
 import { createTouchActions, type TouchActions } from './touchActions';
 import { createTrackingActions, type TrackingActions } from './trackingActions';
-import { createTwoFingerActions, type TwoFingerActions } from './twoFingerActions';
+import { createTwoFingerActions } from './twoFingerActions';
 
 /** The state and actions of one visit to the AR screen. */
 export interface ArSession {
@@ -29,7 +30,7 @@ export interface ArSession {
   items: ItemActions;
   alignment: AlignmentActions;
   touches: TouchActions;
-  twoFingers: TwoFingerActions;
+  twoFingers: TwoFingerTracker;
   saving: SaveActions;
   /** Starts the engine, and returns the function that stops it. */
   startSession(): Unsubscribe;

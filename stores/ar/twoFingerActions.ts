@@ -1,11 +1,9 @@
+import { getPinchedScale, getTwistedRotation } from '@/services/ar/twoFingerGesture';
 import {
-  advanceTwoFingerGesture,
-  getPinchedScale,
-  getTwistedRotation,
-  INITIAL_TWO_FINGER_GESTURE,
-  type TwoFingerGesture,
-  type TwoFingerInput,
-} from '@/services/ar/twoFingerGesture';
+  createTwoFingerTracker,
+  type TwoFingerTarget,
+  type TwoFingerTracker,
+} from '@/services/ar/twoFingerTracker';
 import { getSelectedItem } from '@/stores/layoutStore';
 import type { PlacedItem } from '@/types/space';
 
@@ -13,27 +11,11 @@ import type { AlignmentActions } from './alignmentActions';
 import type { ItemActions } from './itemActions';
 import type { SessionContext } from './sessionStore';
 
-/** The pinch and rotation recognizers both call these. Together they make one gesture. */
-export interface TwoFingerActions {
-  beginRecognizer(): void;
-  updateGesture(input: TwoFingerInput): void;
-  endRecognizer(): void;
-}
-
-interface TwoFingerTarget {
-  previewGesture(gesture: TwoFingerGesture): void;
-  commitGesture?(): void;
-}
-
 export function createTwoFingerActions(
   { services, sessionStore, layoutStore }: SessionContext,
   { previewAdjustments, commitAdjustments }: ItemActions,
   { updateAlignment }: AlignmentActions,
-): TwoFingerActions {
-  let activeRecognizerCount = 0;
-  let currentGesture = INITIAL_TWO_FINGER_GESTURE;
-  let target: TwoFingerTarget | null = null;
-
+): TwoFingerTracker {
   function createItemTarget(item: PlacedItem): TwoFingerTarget {
     let adjustments = { scale: item.scale, rotationY: item.rotationY };
     return {
@@ -59,20 +41,5 @@ export function createTwoFingerActions(
     return phase === 'editing' && item && !item.isLocked ? createItemTarget(item) : null;
   }
 
-  return {
-    beginRecognizer() {
-      activeRecognizerCount += 1;
-      if (activeRecognizerCount > 1) return;
-      currentGesture = INITIAL_TWO_FINGER_GESTURE;
-      target = findTarget();
-    },
-    updateGesture(input) {
-      currentGesture = advanceTwoFingerGesture(currentGesture, input);
-      target?.previewGesture(currentGesture);
-    },
-    endRecognizer() {
-      activeRecognizerCount -= 1;
-      if (activeRecognizerCount === 0) target?.commitGesture?.();
-    },
-  };
+  return createTwoFingerTracker(findTarget);
 }

@@ -1,12 +1,10 @@
 import { type DragTracker, startDrag } from '@/services/ar/dragTracker';
+import { getPinchedScale, getTwistedRotation } from '@/services/ar/twoFingerGesture';
 import {
-  advanceTwoFingerGesture,
-  getPinchedScale,
-  getTwistedRotation,
-  INITIAL_TWO_FINGER_GESTURE,
-  type TwoFingerGesture,
-  type TwoFingerInput,
-} from '@/services/ar/twoFingerGesture';
+  createTwoFingerTracker,
+  type TwoFingerTarget,
+  type TwoFingerTracker,
+} from '@/services/ar/twoFingerTracker';
 import { clampScale } from '@/services/layout/itemEdits';
 import { startFrameLoop } from '@/services/splat/viewer/frameLoop';
 import type { ToastState } from '@/stores/toastStore';
@@ -33,8 +31,7 @@ export interface TabletopSession extends SplatViewSource {
   placeScene(point: ScreenPoint): void;
   beginDrag(point: ScreenPoint): void;
   moveDrag(point: ScreenPoint): void;
-  updateTwoFingerGesture(input: TwoFingerInput): void;
-  endTwoFingerGesture(): void;
+  twoFingers: TwoFingerTracker;
   multiplyScale(ratio: number): void;
   rotateScene(radians: number): void;
 }
@@ -60,7 +57,6 @@ export function createTabletopSession(options: TabletopOptions): TabletopSession
   const { services, store, hasPopInAnimation, showToast, reportError } = options;
   const { arEngine, haptics } = services;
   let drag: DragTracker | null = null;
-  let twoFingerEdit: { gesture: TwoFingerGesture; rotationY: number; scale: number } | null = null;
 
   function runSession(): Unsubscribe {
     const unsubscribe = observeTabletopTracking(arEngine, store);
@@ -107,16 +103,18 @@ export function createTabletopSession(options: TabletopOptions): TabletopSession
     });
   }
 
-  function updateTwoFingerGesture(input: TwoFingerInput): void {
+  function findTwoFingerTarget(): TwoFingerTarget | null {
     const { position, rotationY, scale } = store.getState();
-    if (!position) return;
-    drag = null;
-    twoFingerEdit ??= { gesture: INITIAL_TWO_FINGER_GESTURE, rotationY, scale };
-    twoFingerEdit.gesture = advanceTwoFingerGesture(twoFingerEdit.gesture, input);
-    store.setState({
-      rotationY: getTwistedRotation(twoFingerEdit.rotationY, twoFingerEdit.gesture),
-      scale: getPinchedScale(twoFingerEdit.scale, twoFingerEdit.gesture),
-    });
+    if (!position) return null;
+    return {
+      previewGesture(gesture) {
+        drag = null;
+        store.setState({
+          rotationY: getTwistedRotation(rotationY, gesture),
+          scale: getPinchedScale(scale, gesture),
+        });
+      },
+    };
   }
 
   return {
@@ -133,10 +131,7 @@ export function createTabletopSession(options: TabletopOptions): TabletopSession
     placeScene: (point) => void placeScene(point).catch(reportError),
     beginDrag,
     moveDrag: (point) => drag?.moveTouch(point),
-    updateTwoFingerGesture,
-    endTwoFingerGesture() {
-      twoFingerEdit = null;
-    },
+    twoFingers: createTwoFingerTracker(findTwoFingerTarget),
     multiplyScale: (ratio) => store.setState(({ scale }) => ({ scale: clampScale(scale * ratio) })),
     rotateScene: (radians) =>
       store.setState(({ rotationY }) => ({ rotationY: rotationY + radians })),
