@@ -21,5 +21,5 @@ export const CROP_RADIUS_RATIO = 1.25;
 /** What one press of a zoom or size button multiplies by. */
 export const ZOOM_STEP_RATIO = 1.25;
 
-/** The centre and the edge of Immersive's background: mid tones, so that black subjects show. */
+/** The center and the edge of Immersive's background: mid tones, so that black subjects show. */
 export const IMMERSIVE_BACKGROUND_COLORS = ['#64748B', '#27334A'] as const;

@@ -75,7 +75,7 @@ async function takePhoto(page: Page): Promise<Uint8Array> {
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const fileName of ['Known.ply', 'Known.splat'] as const) {
-  test(`renders ${fileName} upright, with each Gaussian's colour and shape`, async ({ page }) => {
+  test(`renders ${fileName} upright, with each Gaussian's color and shape`, async ({ page }) => {
     await openKnownScene(page, fileName);
 
     const ball = await findScreenRegion(page, RED);

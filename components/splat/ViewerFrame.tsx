@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  // Centres the mode switch where the screen is wide enough.
+  // Centers the mode switch where the screen is wide enough.
   trailingSpacer: { width: MIN_TOUCH_TARGET, flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import type { Vector3 } from '@/types/geometry';
 
 const CHANNEL_TOLERANCE = 70;
 
-/** The pixels of one colour: their count, mean position and standard deviations. */
+/** The pixels of one color: their count, mean position and standard deviations. */
 export interface ColorRegion {
   pixelCount: number;
   x: number;

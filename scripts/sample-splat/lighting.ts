@@ -1,4 +1,4 @@
-/** Splats carry no material, so sunlight, skylight and their shadows are baked into the colours. */
+/** Splats carry no material, so sunlight, skylight and their shadows are baked into the colors. */
 import { Color, Quaternion, Vector3 } from 'three';
 
 import { getPolarPoint, type Surfel } from './surfels';
@@ -60,7 +60,7 @@ export function getNormal({ tangent, bitangent }: Surfel): Vector3 {
   return tangent.clone().cross(bitangent).normalize();
 }
 
-/** Returns each surfel's lit colour in linear RGB. */
+/** Returns each surfel's lit color in linear RGB. */
 export function bakeLighting(surfels: Surfel[]): Color[] {
   const normals = surfels.map(getNormal);
   const irradiances = surfels.map(() => AMBIENT_LIGHT.clone());

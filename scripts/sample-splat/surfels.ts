@@ -1,7 +1,7 @@
 /** Covers parametric surfaces with flat Gaussians. Lengths are in meters, and Y is up. */
 import { Color, Vector3 } from 'three';
 
-/** Neighbours this wide, in units of their spacing, overlap into an opaque surface. */
+/** Neighbors this wide, in units of their spacing, overlap into an opaque surface. */
 const SIGMA_PER_SPACING = 0.62;
 const LENGTH_SEGMENT_COUNT = 16;
 

@@ -78,7 +78,7 @@ export class DepthSorter {
   }
 }
 
-/** Depth, rescaled to 1 at the front of the visible scene and about 2 at the subject's centre. */
+/** Depth, rescaled to 1 at the front of the visible scene and about 2 at the subject's center. */
 function getRelativeDepthPlane(scene: SortableScene, modelViewMatrix: Matrix4): Plane {
   const [a, b, c, d] = [2, 6, 10, 14].map((index) => -modelViewMatrix[index]);
   const scale = Math.hypot(a, b, c);

@@ -19,7 +19,7 @@ export function addRotation(orientation: SplatOrientation): SplatOrientation {
 }
 
 /**
- * Maps file coordinates to a Y-up frame with the centre of `bounds` at the origin. Most files are
+ * Maps file coordinates to a Y-up frame with the center of `bounds` at the origin. Most files are
  * Y-down, so upright is a half turn about Z, as in SuperSplat. One flip makes a Z-up file upright.
  */
 export function createOrientationMatrix(bounds: Bounds, orientation: SplatOrientation): Matrix4 {

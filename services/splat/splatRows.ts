@@ -3,7 +3,7 @@
  *
  *   0  position x, y, z     3 x float32
  *   12 scale x, y, z        3 x float32, in the source's ScaleEncoding
- *   24 sRGB colour, opacity 4 x uint8
+ *   24 sRGB color, opacity 4 x uint8
  *   28 rotation w, x, y, z  4 x uint8, component * 128 + 128
  */
 export const ROW_BYTE_LENGTH = 32;

@@ -59,7 +59,7 @@ interface ImmersiveState {
 
 /**
  * With no room to compare against, size is distance: the eye stays where it frames a table-sized
- * scene, and the scene grows or shrinks around its centre.
+ * scene, and the scene grows or shrinks around its center.
  */
 function createInitialState(
   subjectBounds: Bounds,

@@ -15,7 +15,7 @@ export interface TabletopState {
   presentation: SplatPresentation;
   status: SessionStatus;
   camera: CameraMatrices | null;
-  /** The bottom centre of the subject in world space; null until it is placed. */
+  /** The bottom center of the subject in world space; null until it is placed. */
   position: Vector3 | null;
   /** Radians, counterclockwise seen from above. */
   rotationY: number;

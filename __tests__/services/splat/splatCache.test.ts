@@ -9,7 +9,7 @@ const VERSION_1_CACHE = Buffer.from(
     '52544753 01000000 01000000 00000000', // "RTGS", version 1, logarithmic, zero
     '0000803f 00000040 00004040', // position
     '00000000 00000000 000080ff', // scale
-    'ff0033cc c0c040c0', // colour and opacity, rotation
+    'ff0033cc c0c040c0', // color and opacity, rotation
   ]
     .join('')
     .replaceAll(' ', ''),

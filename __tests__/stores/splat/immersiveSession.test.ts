@@ -58,7 +58,7 @@ test('shows Miniature 1:200 at a quarter of the size of Tabletop 1:50', () => {
   expect(miniatureDistance / tabletopDistance).toBeCloseTo(4);
 });
 
-test('keeps the distance to the centre while orbiting', () => {
+test('keeps the distance to the center while orbiting', () => {
   const session = createSession();
   const expectedDistance = getEyeDistance(session);
 
@@ -67,7 +67,7 @@ test('keeps the distance to the centre while orbiting', () => {
   expect(getEyeDistance(session)).toBeCloseTo(expectedDistance);
 });
 
-test("pans the centre by the fingers' travel", () => {
+test("pans the center by the fingers' travel", () => {
   const session = createSession();
   const [x, y] = projectCenter(session);
 

@@ -12,7 +12,7 @@ precision highp usampler2D;
 const int SPLATS_PER_TEXTURE_ROW = ${SPLATS_PER_TEXTURE_ROW};
 // The low-pass filter that scenes are trained with, in square pixels.
 const float DILATION_VARIANCE = 0.3;
-// The linear approximation diverges for centres this far outside the view.
+// The linear approximation diverges for centers this far outside the view.
 const float FRUSTUM_MARGIN = 1.3;
 const float MAX_SIGMA_PIXELS = 512.0;
 const vec4 CLIPPED_POSITION = vec4(0.0, 0.0, 2.0, 1.0);
@@ -21,7 +21,7 @@ uniform usampler2D rowTexture;
 uniform bool hasLogarithmicScales;
 uniform mat4 clipMatrix;
 uniform vec2 viewportSize;
-// The centre and radius in file coordinates.
+// The center and radius in file coordinates.
 uniform vec4 cropSphere;
 uniform bool isCropped;
 

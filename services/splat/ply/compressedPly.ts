@@ -26,7 +26,7 @@ const PACKED_NAMES = ['packed_position', 'packed_scale', 'packed_color', 'packed
 const POSITION_LIMIT_NAMES = ['min_x', 'min_y', 'min_z', 'max_x', 'max_y', 'max_z'];
 const SCALE_LIMIT_NAMES = POSITION_LIMIT_NAMES.map((name) => name.replace('_', '_scale_'));
 const COLOR_LIMIT_NAMES = ['min_r', 'min_g', 'min_b', 'max_r', 'max_g', 'max_b'];
-/** Older files store no colour limits. */
+/** Older files store no color limits. */
 const DEFAULT_COLOR_LIMITS = [0, 0, 0, 1, 1, 1];
 
 /** Each field holds three minimums, then three maximums. */

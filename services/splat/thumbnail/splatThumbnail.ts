@@ -50,7 +50,7 @@ export async function renderSplatThumbnail(
   return encodePng(pixels, sizePixels, slicer);
 }
 
-/** From file coordinates to a camera on the crop sphere that faces the subject's centre. */
+/** From file coordinates to a camera on the crop sphere that faces the subject's center. */
 function createViewMatrix({ subjectBounds }: SplatScene): Matrix4 {
   const matrix: Matrix4 = [];
   mat4.fromTranslation(matrix, [0, 0, -CROP_RADIUS_RATIO * getBoundsRadius(subjectBounds)]);

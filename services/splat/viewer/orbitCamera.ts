@@ -1,4 +1,4 @@
-/** The camera of Immersive. Lengths are in radii of the subject, whose centre is the origin. */
+/** The camera of Immersive. Lengths are in radii of the subject, whose center is the origin. */
 import { mat4, vec3 } from 'gl-matrix';
 
 import { INITIAL_ORBIT_PITCH, INITIAL_ORBIT_YAW } from '@/config/splatViewer';

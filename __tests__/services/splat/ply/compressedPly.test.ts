@@ -73,8 +73,8 @@ function decodeCompressed(limits: Record<string, number>[], vertices: Record<str
 }
 
 test.each([
-  ['without colour limits', GEOMETRY_LIMITS, 1],
-  ['with colour limits', { ...GEOMETRY_LIMITS, ...createLimits(['r', 'g', 'b'], 0, 2) }, 2],
+  ['without color limits', GEOMETRY_LIMITS, 1],
+  ['with color limits', { ...GEOMETRY_LIMITS, ...createLimits(['r', 'g', 'b'], 0, 2) }, 2],
 ])('decodes any splats %s', (_, limits, maxColor) =>
   fc.assert(
     fc.asyncProperty(arbitraryGaussians, async (gaussians) => {
