@@ -1,8 +1,8 @@
-import { getButton } from '../support/arActions';
+import { getButton, openSpace, placeModel, startArSession } from '../support/arActions';
 import { captureScreen } from '../support/captureScreen';
-import { openApp } from '../support/preview';
+import { openApp, restartApp } from '../support/preview';
 import { openTab, swipeSpace } from '../support/tabActions';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 test('fresh install', async ({ page }) => {
   await openApp(page);
@@ -59,4 +59,24 @@ test('Home, Settings and Gallery with data', async ({ page }) => {
   await captureScreen(page, 'viewer-photo');
   await getButton(page, 'Save to Photos').click();
   await captureScreen(page, 'viewer-photos-denied');
+});
+
+test('a furnished Space and its recording', async ({ page }) => {
+  await openApp(page, { data: 'showcase' });
+  await captureScreen(page, 'home-pro');
+  await openSpace(page, 'Living room');
+  await expect(page.getByText(/^Relocalized/)).toBeHidden();
+  await captureScreen(page, 'ar-furnished');
+  await page.getByRole('radio', { name: 'Video' }).click();
+  await getButton(page, 'Start recording').click();
+  await captureScreen(page, 'ar-recording');
+});
+
+test('a draft after a kill', async ({ page }) => {
+  await openApp(page);
+  await startArSession(page);
+  await placeModel(page, 'Armchair');
+  await expect(page.getByText('Unsaved layout')).toBeAttached();
+  await restartApp(page);
+  await captureScreen(page, 'home-draft');
 });
