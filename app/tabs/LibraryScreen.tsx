@@ -40,6 +40,7 @@ export function LibraryScreen({
         filterControls={filterControls}
         onPressModel={(model) => navigation.navigate('ModelDetail', { modelId: model.id })}
         scanButton={objectCapture.isSupported ? scanButton : undefined}
+        hasFadeIn
       />
     </ScreenFrame>
   );

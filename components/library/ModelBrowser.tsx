@@ -25,6 +25,8 @@ interface ModelBrowserProps {
   /** Shown with the captured models. */
   scanButton?: ReactElement;
   bottomInset?: number;
+  /** Off in the tray, whose sheet has an animation of its own. Search results never fade. */
+  hasFadeIn?: boolean;
 }
 
 /** The sources, search, categories and grid that the Library tab and the tray share. */
@@ -35,6 +37,7 @@ export function ModelBrowser({
   importButton,
   scanButton,
   bottomInset = 0,
+  hasFadeIn = false,
 }: ModelBrowserProps): ReactElement {
   const { source, category, query } = filter;
   const sourceModels = models.filter((model) => model.source === source);
@@ -85,6 +88,7 @@ export function ModelBrowser({
           </View>
         }
         bottomInset={bottomInset}
+        hasFadeIn={hasFadeIn && query === ''}
       />
     </>
   );

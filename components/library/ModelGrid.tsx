@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { StaggeredFade } from '@/components/ui/StaggeredFade';
 import { GUTTER, MAX_CONTENT_WIDTH, SPACING } from '@/config/designTokens';
@@ -18,6 +18,7 @@ interface ModelGridProps {
   header: ReactElement | null;
   emptyState: ReactElement;
   bottomInset: number;
+  hasFadeIn: boolean;
 }
 
 export function ModelGrid({
@@ -26,10 +27,22 @@ export function ModelGrid({
   header,
   emptyState,
   bottomInset,
+  hasFadeIn,
 }: ModelGridProps): ReactElement {
   const gridWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
   const fittingColumnCount = Math.floor((gridWidth + GRID_GAP) / (MIN_CARD_WIDTH + GRID_GAP));
   const columnCount = Math.max(MIN_COLUMN_COUNT, fittingColumnCount);
+
+  function renderCell(model: Model, index: number): ReactElement {
+    const style = [styles.cell, { width: `${100 / columnCount}%` as const }];
+    const card = <ModelCard model={model} onPress={onPressModel} />;
+    if (!hasFadeIn) return <View style={style}>{card}</View>;
+    return (
+      <StaggeredFade index={index} style={style}>
+        {card}
+      </StaggeredFade>
+    );
+  }
 
   return (
     <FlatList
@@ -38,11 +51,7 @@ export function ModelGrid({
       data={models}
       numColumns={columnCount}
       keyExtractor={(model) => model.id}
-      renderItem={({ item, index }) => (
-        <StaggeredFade index={index} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-          <ModelCard model={item} onPress={onPressModel} />
-        </StaggeredFade>
-      )}
+      renderItem={({ item, index }) => renderCell(item, index)}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       keyboardDismissMode="on-drag"
