@@ -42,6 +42,7 @@ import { createNativeShareSheet } from './shareSheet';
 export function createNativeServices(): PlatformServices {
   const fileStore = createNativeFileStore(FileSystem, Asset, deviceStorageModule);
   const fileDependencies = { File: FileSystem.File, fileStore };
+  const inboxDirectory = new FileSystem.Directory(FileSystem.Paths.document, 'Inbox');
   return {
     arEngine: createNativeArEngine(arSessionModule),
     ArView: createNativeArView(arSessionModule),
@@ -53,7 +54,7 @@ export function createNativeServices(): PlatformServices {
     fileStore,
     keyValueStore: createNativeKeyValueStore(AsyncStorage),
     documentPicker: createNativeDocumentPicker(DocumentPicker, fileDependencies),
-    incomingFiles: createNativeIncomingFiles(Linking, fileDependencies),
+    incomingFiles: createNativeIncomingFiles(Linking, fileDependencies, inboxDirectory),
     photoLibrary: createNativePhotoLibrary(MediaLibrary),
     shareSheet: createNativeShareSheet(Sharing, fileDependencies),
     pdfWriter: createNativePdfWriter(Print, FileSystem),

@@ -1,3 +1,4 @@
+import type { Directory } from 'expo-file-system';
 import type { Linking } from 'react-native';
 
 import type { ExternalFile, IncomingFiles } from '@/types/externalFiles';
@@ -10,6 +11,7 @@ const INBOX_URL_PATTERN = /^file:\/\/.*Inbox\/[^/]+$/;
 export function createNativeIncomingFiles(
   linking: Pick<typeof Linking, 'addEventListener' | 'getInitialURL'>,
   { File, fileStore }: ExternalFileDependencies,
+  inboxDirectory: Pick<Directory, 'exists' | 'list'>,
 ): IncomingFiles {
   let hasRequestedInitialUrl = false;
 
@@ -37,10 +39,17 @@ export function createNativeIncomingFiles(
         if (file) listener(file);
       }
 
+      async function handleLaunchFiles(): Promise<void> {
+        await handleUrl(await linking.getInitialURL());
+        // A file is still in the Inbox if the app was killed before it could receive it.
+        const remainingEntries = inboxDirectory.exists ? inboxDirectory.list() : [];
+        for (const { uri } of remainingEntries) await handleUrl(uri);
+      }
+
       const subscription = linking.addEventListener('url', ({ url }) => void handleUrl(url));
       if (!hasRequestedInitialUrl) {
         hasRequestedInitialUrl = true;
-        void linking.getInitialURL().then(handleUrl);
+        void handleLaunchFiles();
       }
       return () => subscription.remove();
     },

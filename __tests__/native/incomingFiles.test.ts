@@ -12,7 +12,7 @@ const EXPECTED_FILE = {
   sizeBytes: 2048,
 };
 
-function createIncomingFiles(initialUrl: string | null = null) {
+function createIncomingFiles(initialUrl: string | null = null, inboxUrisAtLaunch: string[] = []) {
   const fileSystem = createExternalFileSystem({ [INBOX_URL]: 2048, [DATA_URL]: 1024 });
   const incomingFiles = createNativeIncomingFiles(
     {
@@ -20,6 +20,7 @@ function createIncomingFiles(initialUrl: string | null = null) {
       addEventListener: (eventName, handler) => DeviceEventEmitter.addListener(eventName, handler),
     },
     fileSystem.dependencies,
+    { exists: true, list: () => inboxUrisAtLaunch.map((uri) => ({ uri })) },
   );
   const listener = jest.fn();
   const unsubscribe = incomingFiles.addListener(listener);
@@ -52,6 +53,14 @@ describe('createNativeIncomingFiles', () => {
 
     expect(listener.mock.calls).toEqual([[EXPECTED_FILE]]);
     expect(secondListener).not.toHaveBeenCalled();
+  });
+
+  it('reports a file that a killed launch left in the Inbox', async () => {
+    const { listener } = createIncomingFiles(null, [INBOX_URL]);
+
+    await flushPromises();
+
+    expect(listener.mock.calls).toEqual([[EXPECTED_FILE]]);
   });
 
   it.each([
