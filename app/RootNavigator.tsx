@@ -28,12 +28,14 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="FloorPlan" component={FloorPlanScreen} />
       <Stack.Screen name="ModelDetail" component={ModelDetailScreen} />
       <Stack.Screen name="CaptureViewer" component={CaptureViewerScreen} />
-      {/* A drag on these screens can start at the left edge, where iOS would take it as Back. */}
-      <Stack.Group screenOptions={{ gestureEnabled: false }}>
-        <Stack.Screen name="ArSession" component={ArSessionScreen} />
-        <Stack.Screen name="SplatViewer" getComponent={loadSplatViewerScreen} />
-        <Stack.Screen name="ObjectCapture" component={ObjectCaptureScreen} />
-      </Stack.Group>
+      <Stack.Screen name="ArSession" component={ArSessionScreen} />
+      <Stack.Screen name="ObjectCapture" component={ObjectCaptureScreen} />
+      <Stack.Screen
+        name="SplatViewer"
+        getComponent={loadSplatViewerScreen}
+        // The walk stick is at the left edge, where iOS would take a drag as Back.
+        options={{ gestureEnabled: false }}
+      />
     </Stack.Navigator>
   );
 }
