@@ -3,15 +3,9 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { decode as decodeJpeg } from 'jpeg-js';
 
-import {
-  getButton,
-  leaveArSession,
-  placeModel,
-  saveSpace,
-  startArSession,
-} from './support/arActions';
+import { leaveArSession, placeModel, saveSpace, startArSession } from './support/arActions';
+import { getButton, openTab, selectOption } from './support/controls';
 import { openApp, restartApp, setScenario } from './support/preview';
-import { openTab } from './support/tabActions';
 import { expect, test } from './support/test';
 
 /** The armchair's fabric is the only teal in the simulated room. */
@@ -26,7 +20,7 @@ function countTealPixels(jpegBytes: Uint8Array): number {
 }
 
 async function recordForTwoSeconds(page: Page): Promise<void> {
-  await page.getByRole('radio', { name: 'Video' }).click();
+  await selectOption(page, 'Video');
   await getButton(page, 'Start recording').click();
   await expect(page.getByRole('timer')).toHaveText(/0:(0[2-9]|[1-5]\d) \/ 3:00/);
 }

@@ -1,6 +1,6 @@
-import { getButton } from './support/arActions';
+import { getButton } from './support/controls';
+import { swipeSpace } from './support/homeActions';
 import { openApp, restartApp } from './support/preview';
-import { swipeSpace } from './support/tabActions';
 import { expect, test } from './support/test';
 
 test.beforeEach(async ({ page }) => {

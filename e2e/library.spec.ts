@@ -2,20 +2,19 @@ import { createBoxUsdzBytes } from '@/__tests__/support/usdzFixtures';
 
 import {
   expectPosesInRoom,
-  getButton,
   getPosesInRoom,
   openSpace,
   placeModel,
   saveSpace,
   startArSession,
 } from './support/arActions';
+import { getButton, selectOption } from './support/controls';
 import {
   importFiles,
   openLibrary,
   openModelDetail,
   placeModelFromDetail,
   readCatalogFile,
-  selectOption,
 } from './support/libraryActions';
 import { getSceneItems, openApp, restartApp } from './support/preview';
 import { expect, test } from './support/test';

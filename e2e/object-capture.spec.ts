@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 
 import {
   expectPosesInRoom,
-  getButton,
   getPosesInRoom,
   openSpace,
   pickModel,
@@ -10,6 +9,7 @@ import {
   startArSession,
   tapScene,
 } from './support/arActions';
+import { getButton, openTab } from './support/controls';
 import { scanFirstPass, setCapturePaused } from './support/objectCaptureActions';
 import { getSceneItems, openApp, restartApp } from './support/preview';
 import { expect, test } from './support/test';
@@ -28,7 +28,7 @@ test('a captured model places, saves and restores', async ({ page }) => {
   await getButton(page, 'Add to Captured').click();
   await expect(getButton(page, /^Blue vase,/)).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await openTab(page, 'Home');
   await startArSession(page);
   await pickModel(page, 'Blue vase', 'Captured');
   await tapScene(page, 0.5, 0.55);

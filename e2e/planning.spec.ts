@@ -4,7 +4,6 @@ import { getDistance, getPosition } from '@/utils/pose';
 
 import {
   expectPosesInRoom,
-  getButton,
   getPosesInRoom,
   leaveArSession,
   openSpace,
@@ -12,6 +11,7 @@ import {
   startArSession,
   updateSpace,
 } from './support/arActions';
+import { getButton, selectOption } from './support/controls';
 import { performDrag, performPinch, performTwist } from './support/gestures';
 import {
   decodePictures,
@@ -95,7 +95,7 @@ test('edits an item through the item list', async ({ page }) => {
   const [sofa] = await getSceneItems(page);
 
   await getButton(page, 'Items').click();
-  await page.getByRole('radio', { name: /^Three-seat sofa,/ }).click();
+  await selectOption(page, /^Three-seat sofa,/);
   await getButton(page, 'Move right').click();
   await getButton(page, 'Turn clockwise').click();
 

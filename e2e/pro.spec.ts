@@ -1,12 +1,12 @@
 import {
   expectPosesInRoom,
-  getButton,
   getPosesInRoom,
   openSpace,
   placeModel,
   saveSpace,
   startArSession,
 } from './support/arActions';
+import { getButton, openTab } from './support/controls';
 import { openApp, restartApp, setScenario } from './support/preview';
 import { expect, test } from './support/test';
 
@@ -45,14 +45,14 @@ test('Pro stays active after a restart while the store is unavailable', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await restartApp(page);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
 
   await expect(page.getByText('Pro is active')).toBeVisible();
 });
 
 test('the Paywall closes when a pending purchase is approved', async ({ page }) => {
   await openApp(page, { store: 'pending' });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await getButton(page, 'Upgrade to Pro').click();
   await getButton(page, /^Buy/).click();
   await expect(page.getByText('Waiting for approval')).toBeVisible();

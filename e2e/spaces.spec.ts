@@ -2,13 +2,13 @@ import { getDistance, getPosition } from '@/utils/pose';
 
 import {
   expectPosesInRoom,
-  getButton,
   getPosesInRoom,
   openSpace,
   placeModel,
   saveSpace,
   startArSession,
 } from './support/arActions';
+import { getButton } from './support/controls';
 import { performDrag, performPinch, performTwist } from './support/gestures';
 import { getSceneItems, getViewportPoint, openApp, restartApp } from './support/preview';
 import { expect, test } from './support/test';

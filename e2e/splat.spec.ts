@@ -4,8 +4,8 @@ import { createGaussian, encodePly } from '@/__tests__/support/splatFiles';
 import { encodeDotSplat } from '@/scripts/splatEncoding';
 import type { Vector3 } from '@/types/geometry';
 
-import { getButton } from './support/arActions';
 import { type ColorRegion, findColorRegion, findScreenRegion } from './support/colorRegions';
+import { getButton } from './support/controls';
 import { performDrag, performPinch, performTwist } from './support/gestures';
 import { countGlCalls, findUnsupportedCalls, getGlCalls, recordGlCalls } from './support/glCalls';
 import { openApp } from './support/preview';
@@ -60,7 +60,7 @@ async function placeKnownScene(page: Page): Promise<void> {
   await pollRegion(page, GREEN, 'pixelCount').toBeGreaterThan(100);
 }
 
-async function takePhoto(page: Page): Promise<Uint8Array> {
+async function captureAndReadPhoto(page: Page): Promise<Uint8Array> {
   await getButton(page, 'Take photo').click();
   await page.getByText('Photo saved to Gallery').waitFor();
   const base64 = await page.evaluate(async () => {
@@ -132,7 +132,7 @@ test('walks forward while the stick is held up', async ({ page }) => {
 test('stores an Immersive photo that shows the scene', async ({ page }) => {
   await openKnownScene(page);
 
-  const photo = await takePhoto(page);
+  const photo = await captureAndReadPhoto(page);
 
   expect(findColorRegion(photo, RED).pixelCount).toBeGreaterThan(500);
 });
@@ -165,7 +165,7 @@ test('rotates the placed scene on a twist', async ({ page }) => {
 test('composites the scene into a Tabletop AR photo', async ({ page }) => {
   await placeKnownScene(page);
 
-  const photo = await takePhoto(page);
+  const photo = await captureAndReadPhoto(page);
 
   expect(findColorRegion(photo, GREEN).pixelCount).toBeGreaterThan(100);
 });
@@ -193,7 +193,7 @@ test('deletes its buffers, programs and splat texture on exit', async ({ page })
 test('makes no WebGL call that expo-gl lacks on the phone', async ({ page }) => {
   await placeKnownScene(page);
   await getButton(page, 'Rotate 90°').click();
-  await takePhoto(page);
+  await captureAndReadPhoto(page);
   await getButton(page, 'Close').click();
 
   const calls = await getGlCalls(page);

@@ -1,7 +1,6 @@
 import { RELOCALIZATION_TIMEOUT_MS } from '@/config/limits';
 
 import {
-  getButton,
   leaveArSession,
   openSpace,
   pickModel,
@@ -10,6 +9,7 @@ import {
   updateSpace,
 } from '../support/arActions';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, selectOption } from '../support/controls';
 import { openApp, setScenario } from '../support/preview';
 import { test } from '../support/test';
 
@@ -69,7 +69,7 @@ test('placing and editing', async ({ page }) => {
   await captureScreen(page, 'ar-selected');
   await getButton(page, 'Dismiss').click();
   await getButton(page, 'Scene presets').click();
-  await page.getByRole('radio', { name: 'Half' }).click();
+  await selectOption(page, 'Half');
   await captureScreen(page, 'ar-presets');
   await getButton(page, 'Close presets').click();
   await placeModel(page, 'Toy robot', 0.5, 0.5);
@@ -91,7 +91,7 @@ test('planning tools', async ({ page }) => {
   await getButton(page, 'Done').click();
   await getButton(page, 'Items').click();
   await page.getByRole('switch', { name: 'Lock Three-seat sofa' }).click();
-  await page.getByRole('radio', { name: /^Coffee table,/ }).click();
+  await selectOption(page, /^Coffee table,/);
   await captureScreen(page, 'ar-item-list');
   await getButton(page, 'Save').click();
   await captureScreen(page, 'ar-save-update');

@@ -4,8 +4,8 @@ import type { Page } from '@playwright/test';
 
 import type { Space } from '@/types/space';
 
-import { getButton } from '../support/arActions';
 import { captureScreen } from '../support/captureScreen';
+import { getButton } from '../support/controls';
 import { performDrag } from '../support/gestures';
 import {
   getElementPoint,

@@ -4,14 +4,14 @@ import {
   createZipBytes,
 } from '@/__tests__/support/usdzFixtures';
 
-import { getButton, placeModel, startArSession } from '../support/arActions';
+import { placeModel, startArSession } from '../support/arActions';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, selectOption } from '../support/controls';
 import {
   importFiles,
   openLibrary,
   openModelDetail,
   readCatalogFile,
-  selectOption,
 } from '../support/libraryActions';
 import { openApp, setScenario } from '../support/preview';
 import { test } from '../support/test';

@@ -1,5 +1,5 @@
-import { getButton } from '../support/arActions';
 import { captureScreen } from '../support/captureScreen';
+import { getButton } from '../support/controls';
 import { scanFirstPass, setCapturePaused } from '../support/objectCaptureActions';
 import { openApp, restartApp, setScenario } from '../support/preview';
 import { test } from '../support/test';

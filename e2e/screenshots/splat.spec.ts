@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { getButton } from '../support/arActions';
 import { captureScreen } from '../support/captureScreen';
-import { openLibrary, openModelDetail, selectOption } from '../support/libraryActions';
+import { getButton, selectOption } from '../support/controls';
+import { openLibrary, openModelDetail } from '../support/libraryActions';
 import { openApp, restartApp, setScenario } from '../support/preview';
 import { importSplat, openSplatViewer, placeSplat } from '../support/splatActions';
 import { test } from '../support/test';

@@ -1,7 +1,8 @@
-import { getButton, openSpace, placeModel, startArSession } from '../support/arActions';
+import { openSpace, placeModel, startArSession } from '../support/arActions';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, openTab, selectOption } from '../support/controls';
+import { swipeSpace } from '../support/homeActions';
 import { openApp, restartApp } from '../support/preview';
-import { openTab, swipeSpace } from '../support/tabActions';
 import { expect, test } from '../support/test';
 
 test('fresh install', async ({ page }) => {
@@ -67,7 +68,7 @@ test('a furnished Space and its recording', async ({ page }) => {
   await openSpace(page, 'Living room');
   await expect(page.getByText(/^Relocalized/)).toBeHidden();
   await captureScreen(page, 'ar-furnished');
-  await page.getByRole('radio', { name: 'Video' }).click();
+  await selectOption(page, 'Video');
   await getButton(page, 'Start recording').click();
   await captureScreen(page, 'ar-recording');
 });

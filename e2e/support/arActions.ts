@@ -1,14 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { getPoseInRoom } from '@/dev/ar/SimulatedScene';
 import type { Matrix4 } from '@/types/geometry';
 
+import { getButton } from './controls';
 import { getSceneItems, getViewportPoint } from './preview';
 import { expect } from './test';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** From Home. Returns once the room is mapped. */
 export async function startArSession(page: Page): Promise<void> {

@@ -2,19 +2,14 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Page } from '@playwright/test';
-
-import { getButton } from './arActions';
+import { getButton, openTab, selectOption } from './controls';
 
 export function readCatalogFile(slug: string): Uint8Array {
   return readFileSync(path.resolve(__dirname, `../../assets/models/${slug}.usdz`));
 }
 
-export async function selectOption(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).click();
-}
-
 export async function openLibrary(page: Page, sourceLabel = 'Built-in'): Promise<void> {
-  await page.getByRole('tab', { name: 'Library' }).click();
+  await openTab(page, 'Library');
   await selectOption(page, sourceLabel);
 }
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './arActions';
+import { getButton } from './controls';
 import { expect } from './test';
 
 /** From the tips. */

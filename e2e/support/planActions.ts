@@ -5,7 +5,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { ScreenPoint } from '@/types/geometry';
 import type { Space } from '@/types/space';
 
-import { getButton } from './arActions';
+import { getButton } from './controls';
 import { restartApp } from './preview';
 
 /** Waits for HTML or SVG images, and rejects if one cannot be decoded. */

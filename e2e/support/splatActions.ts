@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './arActions';
-import { importFiles, openLibrary, openModelDetail, selectOption } from './libraryActions';
+import { getButton, selectOption } from './controls';
+import { importFiles, openLibrary, openModelDetail } from './libraryActions';
 import { getViewportPoint } from './preview';
 
 /** From the Library tab, with the model's source selected. */

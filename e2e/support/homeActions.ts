@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './arActions';
+import { getButton } from './controls';
 import { performDrag } from './gestures';
-
-export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).click();
-}
 
 /** Reveals the Rename and Delete actions of a Space on Home. */
 export async function swipeSpace(page: Page, name: string): Promise<void> {
