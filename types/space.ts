@@ -18,6 +18,8 @@ export interface PlacedItem {
   isLocked: boolean;
 }
 
+export type ItemPlayback = Pick<PlacedItem, 'activeClip' | 'loop' | 'isClipPaused'>;
+
 /** A detected plane. A vertical one is treated as a wall. */
 export interface Surface {
   alignment: 'horizontal' | 'vertical';
@@ -38,10 +40,14 @@ export interface Space {
   lastOpenedAt: string | null;
 }
 
-/** A scan that is not stored yet: both URIs name temporary files. */
-export interface StagedScan {
+/** Both URIs name temporary files. */
+export interface StagedScanFiles {
   worldMapUri: string;
   thumbnailUri: string;
+}
+
+/** A scan that is not stored yet. */
+export interface StagedScan extends StagedScanFiles {
   surfaces: Surface[];
 }
 

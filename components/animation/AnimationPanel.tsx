@@ -11,15 +11,13 @@ import { SPACING } from '@/config/designTokens';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useEntitlement } from '@/hooks/useStoredData';
 import type { AnimationClip } from '@/types/model';
-import type { PlacedItem } from '@/types/space';
-
-type Playback = Pick<PlacedItem, 'activeClip' | 'loop' | 'isClipPaused'>;
+import type { ItemPlayback } from '@/types/space';
 
 interface PlaybackProps {
   /** At least one. */
   clips: AnimationClip[];
-  playback: Playback;
-  onChange(playback: Playback): void;
+  playback: ItemPlayback;
+  onChange(playback: ItemPlayback): void;
 }
 
 function PlaybackButtons({ clips, playback, onChange }: PlaybackProps): ReactElement {

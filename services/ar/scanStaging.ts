@@ -1,6 +1,6 @@
 import type { ItemPoses } from '@/types/arEngine';
 import type { AppServices } from '@/types/services/appServices';
-import type { PlacedItem, StagedScan } from '@/types/space';
+import type { PlacedItem, StagedScan, StagedScanFiles } from '@/types/space';
 
 /** Enough for a full-width card. */
 const THUMBNAIL_MAX_DIMENSION_PIXELS = 1600;
@@ -15,7 +15,7 @@ export interface CapturedScan {
 
 export async function deleteStagedScan(
   { fileStore }: ScanServices,
-  { worldMapUri, thumbnailUri }: Omit<StagedScan, 'surfaces'>,
+  { worldMapUri, thumbnailUri }: StagedScanFiles,
 ): Promise<void> {
   await fileStore.deleteTemporaryEntry(worldMapUri);
   await fileStore.deleteTemporaryEntry(thumbnailUri);

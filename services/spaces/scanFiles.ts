@@ -1,14 +1,12 @@
 import type { AttachFile } from '@/services/storage/RecordRepository';
-import type { Space, StagedScan } from '@/types/space';
+import type { Space, StagedScanFiles } from '@/types/space';
 
-type ScanFiles = Omit<StagedScan, 'surfaces'>;
-
-export function getScanUris(scan: ScanFiles | null | undefined): string[] {
+export function getScanUris(scan: StagedScanFiles | null | undefined): string[] {
   return scan ? [scan.worldMapUri, scan.thumbnailUri] : [];
 }
 
 export function attachScanFiles(
-  scan: ScanFiles,
+  scan: StagedScanFiles,
   attachFile: AttachFile,
 ): Pick<Space, 'worldMapPath' | 'thumbnailPath'> {
   return {

@@ -1,14 +1,12 @@
 import type { NudgeDirection } from '@/services/layout/nudgeOffset';
 import { findItem, type LayoutState } from '@/stores/layoutStore';
 import type { ItemAdjustments } from '@/types/arEngine';
-import type { PlacedItem } from '@/types/space';
+import type { ItemPlayback } from '@/types/space';
 import type { Unsubscribe } from '@/types/subscription';
 import { getPosition, getYaw, getYawTowards } from '@/utils/pose';
 
 import { applyAnchorDrift, findNudgeOffset, refreshSurfaces } from './engineQueries';
 import type { SessionContext } from './sessionStore';
-
-export type ItemPlayback = Pick<PlacedItem, 'activeClip' | 'loop' | 'isClipPaused'>;
 
 /** The item edits that involve the session. All others are the layout store's own. */
 export interface ItemActions {

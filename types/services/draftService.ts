@@ -1,9 +1,9 @@
-import type { Draft, StagedScan } from '../space';
+import type { Draft, StagedScanFiles } from '../space';
 import type { Subscribable } from '../subscription';
 
 export interface DraftContent extends Pick<Draft, 'id' | 'editor' | 'spaceId' | 'items'> {
   /** Omitted keeps the draft's stored scan, and null removes it. */
-  scan?: Omit<StagedScan, 'surfaces'> | null;
+  scan?: StagedScanFiles | null;
 }
 
 export interface DraftService extends Subscribable {
