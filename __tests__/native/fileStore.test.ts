@@ -2,8 +2,9 @@ import type { Asset } from 'expo-asset';
 // Under Jest, expo-file-system runs on the in-memory native module that it ships.
 import * as FileSystem from 'expo-file-system';
 
-import { seedSpace, stageFile } from '@/__tests__/support/records';
+import { seedSpace } from '@/__tests__/support/records';
 import { createFakeServices } from '@/dev/createFakeServices';
+import { stageFile } from '@/dev/stageFile';
 import { createNativeFileStore } from '@/native/fileStore';
 import { createAppServices } from '@/services/createAppServices';
 

@@ -7,6 +7,7 @@ import type { WorldMap } from '@/dev/ar/worldMapFile';
 import { createCubeUsdz } from '@/dev/createCubeUsdz';
 import { FILE_SIGNATURES } from '@/dev/fileSignatures';
 import { getCatalogEntry } from '@/dev/preview/sampleContent';
+import { stageFile } from '@/dev/stageFile';
 import { createItem } from '@/services/layout/itemEdits';
 import { ROW_BYTE_LENGTH } from '@/services/splat/splatRows';
 import type { Capture, StagedCapture } from '@/types/capture';
@@ -27,19 +28,6 @@ export function getBuiltInModelId(name: string): string {
 export function createPlacedItem(overrides: Partial<PlacedItem> = {}): PlacedItem {
   const item = createItem(randomUUID(), getBuiltInModelId('Armchair'), [...IDENTITY_POSE]);
   return { ...item, ...overrides };
-}
-
-/** Writes a temporary file and returns its URI. */
-export async function stageFile(
-  fileStore: FileStore,
-  extension: string,
-  bytes: Uint8Array,
-): Promise<string> {
-  const uri = fileStore.createTemporaryUri(extension);
-  const writer = await fileStore.openWriter(uri);
-  await writer.appendBytes(bytes);
-  writer.close();
-  return uri;
 }
 
 /** FakeArEngine can load its world map, which has no anchors. */

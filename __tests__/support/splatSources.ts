@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { FakeFileStore } from '@/dev/FakeFileStore';
+import { stageFile } from '@/dev/stageFile';
 import { createRowSource, encodeDotSplat, type Gaussian } from '@/scripts/splatEncoding';
 import { readSplatFile, type SplatFile } from '@/services/splat/splatFile';
 import { readSplatScene } from '@/services/splat/splatScene';
@@ -59,8 +60,7 @@ export async function decodeFile(
   format: SplatFile['format'],
 ): Promise<Gaussian[]> {
   const fileStore = new FakeFileStore();
-  const uri = fileStore.createTemporaryUri(format);
-  await fileStore.writeFile(uri, bytes);
+  const uri = await stageFile(fileStore, format, bytes);
   const gaussians: Gaussian[] = [];
   await readSplatFile(fileStore, { uri, format }, (source) =>
     source.readRows(async (rows) => {

@@ -8,6 +8,7 @@ import type { AppServices } from '@/types/services/appServices';
 import type { PlacedItem, Space } from '@/types/space';
 import { createPose, multiplyPoses } from '@/utils/pose';
 
+import { stageFile } from '../stageFile';
 import type { BrowserServices } from './createBrowserServices';
 import {
   getCatalogEntry,
@@ -26,16 +27,6 @@ const PHOTO_FRAMING = {
 };
 
 type SeedServices = Omit<AppServices, keyof BrowserServices> & BrowserServices;
-
-async function stageBytes(
-  { fileStore }: SeedServices,
-  extension: string,
-  bytes: Uint8Array,
-): Promise<string> {
-  const uri = fileStore.createTemporaryUri(extension);
-  await fileStore.writeFile(uri, bytes);
-  return uri;
-}
 
 async function placeItem(
   { arEngine, fileStore, createId }: SeedServices,
@@ -74,8 +65,8 @@ async function seedSpace(
 
 async function copyThumbnail(services: SeedServices, space: Space): Promise<string> {
   const { fileStore } = services;
-  return stageBytes(
-    services,
+  return stageFile(
+    fileStore,
     'jpg',
     await fileStore.readFile(fileStore.getUri(space.thumbnailPath)),
   );
@@ -117,7 +108,7 @@ async function seedModel(
 ): Promise<void> {
   const bytes = await readCatalogModel(services.fileStore, catalogModelName);
   const staged = await stageUsdzModel(services, {
-    fileUri: await stageBytes(services, 'usdz', bytes),
+    fileUri: await stageFile(services.fileStore, 'usdz', bytes),
     extension: 'usdz',
     onProgress: () => {},
     signal: new AbortController().signal,

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { seedImport, seedPro, seedSpace, stageFile } from '@/__tests__/support/records';
+import { seedImport, seedPro, seedSpace } from '@/__tests__/support/records';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { startServices, type TestServices } from '@/__tests__/support/storage';
 import { pressControl } from '@/__tests__/support/userActions';
 import { DARK_PALETTE } from '@/config/designTokens';
+import { stageFile } from '@/dev/stageFile';
 
 async function openSettings(services?: TestServices) {
   await renderApp(services);

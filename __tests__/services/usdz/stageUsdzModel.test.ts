@@ -2,6 +2,7 @@ import { strToU8 } from 'fflate';
 
 import { createBoxUsdzBytes } from '@/__tests__/support/usdzFixtures';
 import { FakeFileStore } from '@/dev/FakeFileStore';
+import { stageFile } from '@/dev/stageFile';
 import { stageUsdzModel } from '@/services/usdz/stageUsdzModel';
 import { USER_DETAIL_BY_USDZ_DEFECT } from '@/services/usdz/usdzErrors';
 import type { Vector3 } from '@/types/geometry';
@@ -14,8 +15,7 @@ const INSPECTION: ModelInspection = {
 
 async function createStaging(bytes = createBoxUsdzBytes()) {
   const fileStore = new FakeFileStore();
-  const fileUri = fileStore.createTemporaryUri('usdz');
-  await fileStore.writeFile(fileUri, bytes);
+  const fileUri = await stageFile(fileStore, 'usdz', bytes);
   const modelInspector = {
     isSupported: true,
     inspectModel: jest.fn(async () => INSPECTION),

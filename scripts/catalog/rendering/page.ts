@@ -16,6 +16,7 @@ import {
 import { RoomEnvironment } from 'three/examples/jsm/environments/RoomEnvironment.js';
 import { USDLoader } from 'three/examples/jsm/loaders/USDLoader.js';
 
+import { createCanvasContext } from '@/dev/rendering/canvas';
 import type { Point2 } from '../types';
 import { createThumbnailCamera, createTopViewCamera } from './cameras';
 import {
@@ -65,13 +66,6 @@ function createStudioScene(): Scene {
   return scene;
 }
 
-function createContext([width, height]: Point2): CanvasRenderingContext2D {
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (context === null) throw new Error(`getContext('2d') failed for a ${width}x${height} canvas`);
-  return context;
-}
-
 async function loadUsdzModel(usdzBase64: string): Promise<Object3D> {
   const bytes = Uint8Array.from(atob(usdzBase64), (character) => character.charCodeAt(0));
   const model = await new Promise<Object3D>((resolve, reject) => {
@@ -96,7 +90,7 @@ function renderModel(
   [width, height]: Point2,
 ): HTMLCanvasElement {
   const size: Point2 = [width * SUPERSAMPLING, height * SUPERSAMPLING];
-  const context = createContext(size);
+  const context = createCanvasContext(...size);
   renderer.setSize(...size);
   renderer.render(studioScene.add(model), camera);
   studioScene.remove(model);
@@ -130,7 +124,7 @@ function renderGroundShadow(model: Object3D, camera: Camera): HTMLCanvasElement 
     // The exponent suppresses the faint outer part of the penumbra.
     image.data[pixelIndex * 4 + 3] = 255 * GROUND_SHADOW_OPACITY * fade * occlusion ** 1.15;
   });
-  const context = createContext(size);
+  const context = createCanvasContext(...size);
   context.putImageData(image, 0, 0);
   return context.canvas;
 }
@@ -138,7 +132,7 @@ function renderGroundShadow(model: Object3D, camera: Camera): HTMLCanvasElement 
 function renderThumbnail(model: Object3D, shadowMaps: ShadowMap[]): string {
   const size: Point2 = [THUMBNAIL_SIZE, THUMBNAIL_SIZE];
   const camera = createThumbnailCamera(model);
-  const context = createContext(size);
+  const context = createCanvasContext(...size);
   context.filter = 'blur(4px)';
   context.drawImage(renderGroundShadow(model, camera), 0, 0);
   context.filter = 'none';
@@ -153,7 +147,7 @@ function renderTopView(model: Object3D, shadowMaps: ShadowMap[]): string {
     Math.round(bounds.x * pixelsPerMeter),
     Math.round(bounds.z * pixelsPerMeter),
   ];
-  const context = createContext(size);
+  const context = createCanvasContext(...size);
   context.drawImage(
     renderModel(model, createTopViewCamera(bounds), shadowMaps, size),
     0,
