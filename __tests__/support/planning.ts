@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { glMatrix } from 'gl-matrix';
 
-import { getCatalogEntry } from '@/dev/preview/sampleContent';
+import { getCatalogEntry } from '@/dev/catalogModels';
 import { createFootprint, type Footprint } from '@/services/planning/footprints';
 import type { PlanPoint, Vector3 } from '@/types/geometry';
 import type { Model } from '@/types/model';

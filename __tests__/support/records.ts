@@ -4,9 +4,9 @@ import { strToU8 } from 'fflate';
 
 import { INITIAL_ROOM_POSE } from '@/dev/ar/SimulatedCamera';
 import type { WorldMap } from '@/dev/ar/worldMapFile';
+import { getCatalogEntry } from '@/dev/catalogModels';
 import { createCubeUsdz } from '@/dev/createCubeUsdz';
 import { FILE_SIGNATURES } from '@/dev/fileSignatures';
-import { getCatalogEntry } from '@/dev/preview/sampleContent';
 import { stageFile } from '@/dev/stageFile';
 import { createItem } from '@/services/layout/itemEdits';
 import { ROW_BYTE_LENGTH } from '@/services/splat/splatRows';

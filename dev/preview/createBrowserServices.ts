@@ -8,9 +8,10 @@ import { createBrowserModelInspector } from '@/dev/rendering/createBrowserModelI
 import { createBrowserStores } from '@/dev/storage/browserStores';
 import type { PlatformServices } from '@/types/platformServices';
 
+import { readCatalogModel } from '../catalogModels';
 import { chooseFiles, downloadFile } from './browserFiles';
 import { BrowserPermissions } from './BrowserPermissions';
-import { readCatalogModel, SCANNED_MODEL_NAME } from './sampleContent';
+import { SCANNED_MODEL_NAME } from './sampleContent';
 
 type BrowserServiceName = 'modelInspector' | 'documentPicker' | 'shareSheet' | 'glSnapshotWriter';
 export type BrowserServices = BrowserAr &

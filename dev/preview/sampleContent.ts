@@ -1,7 +1,3 @@
-import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
-import type { FakeFileStore } from '@/dev/FakeFileStore';
-import type { CatalogEntry } from '@/types/catalog';
-
 /** A catalog model on the floor, in room space. */
 export type SamplePlacement = [modelName: string, x: number, z: number, yawDegrees: number];
 
@@ -78,16 +74,3 @@ export const SAMPLE_DATA = {
 } satisfies Record<string, SampleData>;
 
 export type SampleDataName = keyof typeof SAMPLE_DATA;
-
-export function getCatalogEntry(modelName: string): CatalogEntry {
-  const entry = FURNITURE_CATALOG.find(({ name }) => name === modelName);
-  if (entry === undefined) throw new Error(`The catalog has no model named "${modelName}"`);
-  return entry;
-}
-
-export async function readCatalogModel(
-  fileStore: FakeFileStore,
-  modelName: string,
-): Promise<Uint8Array> {
-  return fileStore.readFile(await fileStore.getAssetUri(getCatalogEntry(modelName).modelAsset));
-}

@@ -8,15 +8,10 @@ import type { AppServices } from '@/types/services/appServices';
 import type { PlacedItem, Space } from '@/types/space';
 import { createPose, multiplyPoses } from '@/utils/pose';
 
+import { getCatalogEntry, readCatalogModel } from '../catalogModels';
 import { stageFile } from '../stageFile';
 import type { BrowserServices } from './createBrowserServices';
-import {
-  getCatalogEntry,
-  readCatalogModel,
-  SCANNED_MODEL_NAME,
-  type SampleData,
-  type SamplePlacement,
-} from './sampleContent';
+import { SCANNED_MODEL_NAME, type SampleData, type SamplePlacement } from './sampleContent';
 
 const PHOTO_SIZE_PIXELS = 1400;
 const VIDEO_DURATION_MS = 2000;

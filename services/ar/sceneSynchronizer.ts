@@ -15,7 +15,7 @@ export interface ClipPlayback {
   state: 'playing' | 'paused' | 'finished';
 }
 
-export interface SceneItem extends Pick<
+interface SceneItem extends Pick<
   PlacedItem,
   'id' | 'transform' | 'scale' | 'heightOffset' | 'rotationY'
 > {

@@ -15,7 +15,7 @@ beforeEach(async () => {
   await fileStore.writeFile(FILE_URI, FILE_BYTES);
 });
 
-function stageFile(overrides: Partial<StagingRequest> = {}) {
+function stagePlyFile(overrides: Partial<StagingRequest> = {}) {
   const { signal } = new AbortController();
   return stageSplatModel(fileStore, {
     fileUri: FILE_URI,
@@ -27,7 +27,7 @@ function stageFile(overrides: Partial<StagingRequest> = {}) {
 }
 
 test('reports the size, the counts and the percentile bounds', async () => {
-  expect(await stageFile()).toMatchObject({
+  expect(await stagePlyFile()).toMatchObject({
     fileUri: FILE_URI,
     fileSizeBytes: FILE_BYTES.length,
     boundsMeters: [9800, 0, 0],
@@ -36,7 +36,7 @@ test('reports the size, the counts and the percentile bounds', async () => {
 });
 
 test('writes every splat to the cache', async () => {
-  const { splat } = await stageFile();
+  const { splat } = await stagePlyFile();
 
   expectGaussians(await decodeFile(await fileStore.readFile(splat!.cacheUri), 'cache'), GAUSSIANS);
 });
@@ -44,7 +44,7 @@ test('writes every splat to the cache', async () => {
 test('reports progress that increases to 1', async () => {
   const fractions: number[] = [];
 
-  await stageFile({ onProgress: (fraction) => fractions.push(fraction) });
+  await stagePlyFile({ onProgress: (fraction) => fractions.push(fraction) });
 
   expect(fractions.length).toBeGreaterThan(3);
   expect(fractions).toEqual([...new Set(fractions)].sort());
@@ -54,13 +54,13 @@ test('reports progress that increases to 1', async () => {
 test('refuses a file in which no row is valid', async () => {
   await fileStore.writeFile(FILE_URI, encodePly([createGaussian({ position: [NaN, 0, 0] })]));
 
-  await expect(stageFile()).rejects.toMatchObject(matchRefusal('no splats'));
+  await expect(stagePlyFile()).rejects.toMatchObject(matchRefusal('no splats'));
 });
 
 test('deletes its files when it is cancelled', async () => {
   const abortController = new AbortController();
 
-  const staging = stageFile({
+  const staging = stagePlyFile({
     signal: abortController.signal,
     onProgress: () => abortController.abort(),
   });
@@ -70,7 +70,7 @@ test('deletes its files when it is cancelled', async () => {
 });
 
 test('deletes its files when the disk fills', async () => {
-  const staging = stageFile({ onProgress: () => (fileStore.isDiskFull = true) });
+  const staging = stagePlyFile({ onProgress: () => (fileStore.isDiskFull = true) });
 
   await expect(staging).rejects.toMatchObject({ code: 'insufficientStorage' });
   expect(fileStore.listAllUris()).toEqual([FILE_URI]);
