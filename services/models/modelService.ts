@@ -3,7 +3,7 @@ import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
 import { SPLAT_CATALOG } from '@/data/splatCatalog';
 import { createCachedGetter, sortNewestFirst } from '@/services/storage/selectors';
 import type { ServiceContext } from '@/services/storage/serviceContext';
-import type { BuiltInModel, Model, UserModel } from '@/types/model';
+import type { AnimationClip, BuiltInModel, Model, UserModel } from '@/types/model';
 import type { EntitlementService } from '@/types/services/entitlementService';
 import type { ModelService } from '@/types/services/modelService';
 import type { StagedModel } from '@/types/stagedModel';
@@ -11,6 +11,7 @@ import { AppError } from '@/utils/appError';
 import { createUniqueName, getNameLengthError, normalizeName } from '@/utils/names';
 
 import { countImportedModels, createImportLimitError } from './importLimit';
+import { updateClipReferences } from './clipReferences';
 import { countPlacements } from './placements';
 import { createUserModel } from './userModel';
 
@@ -76,6 +77,14 @@ export function createModelService(
     return writeChanges(modelId, { name: getUniqueName(name, modelId) });
   }
 
+  async function writeClips(modelId: string, clips: AnimationClip[]): Promise<UserModel> {
+    const previousModel = models.requireRecord(modelId);
+    const model = await writeChanges(modelId, { clips });
+    await updateClipReferences(spaces, previousModel, clips);
+    await updateClipReferences(drafts, previousModel, clips);
+    return model;
+  }
+
   return {
     subscribe: models.subscribe,
     getModels: createCachedGetter(models, () => [
@@ -94,7 +103,7 @@ export function createModelService(
       ),
     renameModel: (modelId, name) => runMutation(() => writeName(modelId, name)),
     setUnitScale: (modelId, unitScale) => runMutation(() => writeChanges(modelId, { unitScale })),
-    setClips: (modelId, clips) => runMutation(() => writeChanges(modelId, { clips })),
+    setClips: (modelId, clips) => runMutation(() => writeClips(modelId, clips)),
     deleteModel: (modelId) => runMutation(() => models.deleteRecords([modelId])),
   };
 }

@@ -26,6 +26,7 @@ export interface ModelService extends Subscribable {
   /** Adds " (2)" to a taken name. Rejects with 'invalidName'. */
   renameModel(modelId: string, name: string): Promise<UserModel>;
   setUnitScale(modelId: string, unitScale: number): Promise<UserModel>;
+  /** An item whose clip was renamed or removed gets the closest remaining one. */
   setClips(modelId: string, clips: AnimationClip[]): Promise<UserModel>;
   /** Also removes the model's placements from all Spaces and drafts. */
   deleteModel(modelId: string): Promise<void>;

@@ -215,6 +215,28 @@ describe('edits', () => {
   });
 });
 
+describe('setClips for a model whose clip is active in a Space', () => {
+  function createClip(name: string, startSeconds: number, endSeconds: number) {
+    return { name, timelineName: null, startSeconds, endSeconds };
+  }
+  const idleClip = createClip('Idle', 0, 2);
+
+  it.each([
+    ['a rename', [idleClip, createClip('Greet', 2, 6)], 'Greet'],
+    ['a split', [idleClip, createClip('Raise', 2, 3), createClip('Shake', 3, 6)], 'Shake'],
+    ['a new range', [createClip('Idle', 2, 6), createClip('Wave', 0, 2)], 'Wave'],
+  ])('keeps the item animated after %s', async (_, clips, expectedClipName) => {
+    const { id: modelId } = await seedImport(services, 'Robot');
+    await services.models.setClips(modelId, [idleClip, createClip('Wave', 2, 6)]);
+    await seedSpace(services, 'Den', [createPlacedItem({ modelId, activeClip: 'Wave' })]);
+
+    await services.models.setClips(modelId, clips);
+
+    const [space] = (await restartServices(services)).spaces.getSpaces();
+    expect(space.items).toMatchObject([{ activeClip: expectedClipName }]);
+  });
+});
+
 describe('a model that is placed in two Spaces and a draft', () => {
   const armchair = createPlacedItem();
   let modelId: string;
