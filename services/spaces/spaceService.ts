@@ -47,7 +47,8 @@ export function createSpaceService(
       surfaces: scan.surfaces,
       createdAt: previous?.createdAt ?? now,
       updatedAt: now,
-      lastOpenedAt: previous?.lastOpenedAt ?? null,
+      // A Space that was aligned by hand is first marked as opened by its update.
+      lastOpenedAt: previous ? now : null,
     }));
   }
 

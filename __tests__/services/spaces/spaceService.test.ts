@@ -203,6 +203,15 @@ describe('updates', () => {
     expect(services.fileStore.listAllUris()).toEqual(getReferencedUris(services));
   });
 
+  it('updateSpace sets lastOpenedAt', async () => {
+    const original = await seedSpace(services, 'Den');
+    const scan = await stageScan(services.fileStore);
+
+    const updated = await services.spaces.updateSpace(original.id, { ...original, scan });
+
+    expect(updated.lastOpenedAt).toBe(updated.updatedAt);
+  });
+
   it('updateSpace does not recreate a deleted Space', async () => {
     const space = await seedSpace(services, 'Den');
     const scan = await stageScan(services.fileStore);
