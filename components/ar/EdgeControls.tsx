@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CaptureControl } from '@/components/captures/CaptureControl';
 import { ToolButton } from '@/components/ui/ToolButton';
 import { CAMERA_PALETTE, SPACING } from '@/config/designTokens';
 import { useArSession, useLayoutState, useSessionState } from '@/hooks/ar/useArSession';
+import type { Capture } from '@/types/capture';
 
 import { HistoryButtons } from './HistoryButtons';
 
@@ -18,6 +19,8 @@ export function EdgeControls(): ReactElement {
   const isRecording = useSessionState((state) => state.isRecording);
   const hasItems = useLayoutState((layout) => layout.items.length > 0);
   const hasSelection = useLayoutState((layout) => layout.selectedItemId !== null);
+  // CaptureControl unmounts while an item is selected.
+  const [captureMode, setCaptureMode] = useState<Capture['type']>('photo');
   const isIdle = toolName === 'select' && !hasSelection;
   const hasShutter = isIdle || isRecording;
   const sideStyle = [styles.side, hasShutter ? styles.stackedSide : styles.inlineSide];
@@ -31,6 +34,8 @@ export function EdgeControls(): ReactElement {
       </View>
       {hasShutter && (
         <CaptureControl
+          mode={captureMode}
+          onModeChange={setCaptureMode}
           spaceId={spaceId}
           onCaptured={saving.linkCapture}
           onRecordingChange={(value) => sessionStore.setState({ isRecording: value })}

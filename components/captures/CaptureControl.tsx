@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
@@ -17,15 +17,18 @@ const MODE_OPTIONS: SegmentOption<Capture['type']>[] = [
 ];
 
 interface CaptureControlProps extends CaptureOptions {
+  mode: Capture['type'];
+  onModeChange(mode: Capture['type']): void;
   onRecordingChange(isRecording: boolean): void;
 }
 
 export function CaptureControl({
+  mode,
+  onModeChange,
   onRecordingChange,
   ...captureOptions
 }: CaptureControlProps): ReactElement {
   const { arEngine } = useServices();
-  const [mode, setMode] = useState<Capture['type']>('photo');
   const { isCapturing, takePhoto } = usePhotoCapture(captureOptions);
   const video = useVideoCapture(captureOptions);
   const isRecording = video.phase !== 'idle';
@@ -58,7 +61,7 @@ export function CaptureControl({
           label="Capture mode"
           options={MODE_OPTIONS}
           value={mode}
-          onChange={setMode}
+          onChange={onModeChange}
           style={styles.modeSwitch}
         />
       )}
