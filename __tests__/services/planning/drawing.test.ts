@@ -1,10 +1,11 @@
 import {
+  createBoxFootprint,
   createCatalogFootprint,
   createHorizontalSurface,
   createRoomSurfaces,
 } from '@/__tests__/support/planning';
 import { LIGHT_PLAN_COLORS } from '@/config/planColors';
-import { drawItem } from '@/services/planning/drawing/drawItems';
+import { drawConflictTint, drawItem } from '@/services/planning/drawing/drawItems';
 import { drawRoom } from '@/services/planning/drawing/drawRoom';
 import type { DrawingOptions, Shape } from '@/services/planning/drawing/shapes';
 import { drawRowNumbers } from '@/services/planning/pdf/drawRowNumbers';
@@ -34,6 +35,14 @@ it('maps a picture onto the rotated footprint', () => {
   expect(drawItem(table, OPTIONS)).toMatchObject({
     transform: 'translate(70.00 260.00) rotate(-90.00) scale(1.20000 0.60000)',
   });
+});
+
+it('draws the conflict badge of a labelled item on its top corner', () => {
+  const box = createBoxFootprint([1, 1, 1], { yawDegrees: 45 });
+
+  const [badge] = getTextShapes(drawConflictTint(box, OPTIONS));
+
+  expect(badge.transform).toContain('0.00 -70.71)');
 });
 
 it('draws walls outside the room, with mitered corners', () => {

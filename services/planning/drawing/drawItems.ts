@@ -1,4 +1,5 @@
 import type { AssetModule } from '@/types/catalog';
+import type { PlanPoint } from '@/types/geometry';
 import { addPoints } from '@/utils/planPoints';
 import { getBoundingRectangle, getCorners } from '@/utils/polygons';
 
@@ -75,12 +76,19 @@ export function drawItemLabel(footprint: Footprint, options: DrawingOptions): Sh
   return drawBadge(label, labelCenter, colors.background, colors.text);
 }
 
+/** A label can cover the center, so a labelled item has its badge on its top corner. */
+function getBadgePoint(footprint: Footprint, projection: Projection): PlanPoint {
+  if (footprint.model?.source === 'builtin') return projectPoint(footprint.center, projection);
+  const corners = projectPoints(getCorners(footprint), projection);
+  return corners.reduce((topCorner, corner) => (corner[1] < topCorner[1] ? corner : topCorner));
+}
+
 /** The badge keeps the warning visible on furniture of the tint's own color. */
 export function drawConflictTint(footprint: Footprint, options: DrawingOptions): Shape[] {
   const { conflict, conflictText } = options.colors;
   const style = { fill: conflict, fillOpacity: 0.35, stroke: conflict, strokeWidth: 2 };
   return [
     drawBounds(footprint, options, style),
-    ...drawBadge('!', projectPoint(footprint.center, options), conflict, conflictText),
+    ...drawBadge('!', getBadgePoint(footprint, options), conflict, conflictText),
   ];
 }
