@@ -38,8 +38,14 @@ export const DRAFT_PROMPT: DialogContent = {
 };
 
 export const UNMAPPED_ROOM_PROMPT: DialogContent = {
-  ...SPACE_LIMIT_PROMPT,
-  message: 'To save, scan more of the room first. Or keep your layout as a draft on Home.',
+  title: SAVE_PROMPT.title,
+  message: 'Saving needs more of the room scanned. A draft keeps your layout on Home.',
+  actions: [
+    { ...KEEP_DRAFT_ACTION, variant: 'primary' },
+    { ...SAVE_ACTION, variant: 'secondary' },
+    DISCARD_ACTION,
+    CANCEL_ACTION,
+  ],
 };
 
 export const OUTDATED_DRAFT_CONFIRMATION = {
