@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTray, FLOOR_POINTS, startArSession, tapScene } from '@/__tests__/support/arActions';
-import { pressModelCard } from '@/__tests__/support/libraryActions';
-import { renderApp } from '@/__tests__/support/renderApp';
-import { pressButton, pressControl } from '@/__tests__/support/userActions';
+import { FLOOR_POINTS, openTray, startArSession, tapScene } from '../support/arActions';
+import { pressModelCard } from '../support/libraryActions';
+import { renderApp } from '../support/renderApp';
+import { pressButton, pressControl } from '../support/userActions';
 
 it('locks the clips for a free user, and switches them after Pro is bought', async () => {
   const { arEngine } = await renderApp();

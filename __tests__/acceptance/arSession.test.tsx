@@ -1,25 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeServices } from '@/dev/createFakeServices';
+import { getPosition } from '@/utils/pose';
 import {
   FLOOR_POINTS,
   openSpace,
   pickModel,
   pinchScene,
   placeModel,
-  readStoredRecords,
   renderAppWithSpace,
   renderSessionWithItem,
   saveSpace,
   startArSession,
   tapScene,
-} from '@/__tests__/support/arActions';
-import { getPosesInRoom, matchNumbers } from '@/__tests__/support/poses';
-import { seedSpace } from '@/__tests__/support/records';
-import { advanceTime, renderApp, restartApp } from '@/__tests__/support/renderApp';
-import { startServices } from '@/__tests__/support/storage';
-import { pressButton } from '@/__tests__/support/userActions';
-import { createFakeServices } from '@/dev/createFakeServices';
-import { getPosition } from '@/utils/pose';
+} from '../support/arActions';
+import { getPosesInRoom, matchNumbers } from '../support/poses';
+import { seedSpace } from '../support/records';
+import { advanceTime, renderApp, restartApp } from '../support/renderApp';
+import { readStoredRecords, startServices } from '../support/storage';
+import { pressButton, queryButton } from '../support/userActions';
 
 test('denied camera access shows the gate with a Settings button and no camera view', async () => {
   const { permissions } = await renderApp();
@@ -88,7 +87,7 @@ test('a room that does not relocalize offers its options after 60 s', async () =
   await pressButton('Open Den');
 
   await advanceTime(59_000);
-  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  expect(queryButton('Retry')).toBeNull();
   await advanceTime(1000);
 
   for (const name of ['Retry', 'Open without restoring', 'Back']) {

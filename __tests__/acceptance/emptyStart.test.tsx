@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '@/__tests__/support/renderApp';
-import { pressControl } from '@/__tests__/support/userActions';
+import { renderApp } from '../support/renderApp';
+import { pressControl, queryButton } from '../support/userActions';
 
 test('a fresh install has no Spaces and only built-in models', async () => {
   await renderApp();
@@ -14,5 +14,5 @@ test('a fresh install has no Spaces and only built-in models', async () => {
   expect(screen.getByText('Import a USDZ from Files')).toBeOnTheScreen();
 
   await pressControl('radio', 'Captured');
-  expect(screen.queryByRole('button', { name: / × / })).toBeNull();
+  expect(queryButton(/ × /)).toBeNull();
 });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTextFile, createUsdzFile, seedImports } from '@/__tests__/support/importFixtures';
-import { importFiles, openLibrary } from '@/__tests__/support/libraryActions';
-import { renderApp } from '@/__tests__/support/renderApp';
-import { getUserRecords, restartServices, startServices } from '@/__tests__/support/storage';
 import { FREE_IMPORT_LIMIT } from '@/config/limits';
+import { createTextFile, createUsdzFile, seedImports } from '../support/importFixtures';
+import { importFiles, openLibrary } from '../support/libraryActions';
+import { renderApp } from '../support/renderApp';
+import { getUserRecords, restartServices, startServices } from '../support/storage';
 
 it('opens the Paywall and copies no file when a free user imports a sixth model', async () => {
   const services = await startServices();

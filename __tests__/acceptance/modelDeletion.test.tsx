@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { leaveArSession, openSpace } from '@/__tests__/support/arActions';
-import { openLibrary, pressModelCard } from '@/__tests__/support/libraryActions';
-import { createPlacedItem, seedImport, seedSpace } from '@/__tests__/support/records';
-import { renderApp, restartApp } from '@/__tests__/support/renderApp';
-import { startServices } from '@/__tests__/support/storage';
-import { pressButton } from '@/__tests__/support/userActions';
+import { leaveArSession, openSpace } from '../support/arActions';
+import { openLibrary, pressModelCard } from '../support/libraryActions';
+import { createPlacedItem, seedImport, seedSpace } from '../support/records';
+import { renderApp, restartApp } from '../support/renderApp';
+import { startServices } from '../support/storage';
+import { pressButton } from '../support/userActions';
 
 const SPACE_NAMES = ['Den', 'Study'];
 

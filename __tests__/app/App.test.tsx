@@ -1,9 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '@/__tests__/support/renderApp';
-import { pressButton } from '@/__tests__/support/userActions';
 import { App } from '@/app/App';
 import { createFakeServices } from '@/dev/createFakeServices';
+import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 test('starts on retry after storage failed to load', async () => {
   jest.useFakeTimers();

@@ -1,16 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openLibrary, pressModelCard } from '@/__tests__/support/libraryActions';
-import { createPlacedItem, seedDraft, seedImport, stageSplat } from '@/__tests__/support/records';
-import { renderApp } from '@/__tests__/support/renderApp';
-import {
-  restartServices,
-  setDiskFull,
-  startServices,
-  type TestServices,
-} from '@/__tests__/support/storage';
-import { pressButton, pressControl } from '@/__tests__/support/userActions';
 import type { UserModel } from '@/types/model';
+import { openLibrary, pressModelCard } from '../support/libraryActions';
+import { createPlacedItem, seedDraft, seedImport, stageSplat } from '../support/records';
+import { renderApp } from '../support/renderApp';
+import { restartServices, setDiskFull, startServices, type TestServices } from '../support/storage';
+import { pressButton, pressControl, queryButton } from '../support/userActions';
 
 let services: TestServices;
 let importedModel: UserModel;
@@ -46,7 +41,7 @@ describe('details', () => {
     await renderDetail('Armchair', 'Built-in');
 
     expect(screen.getByRole('button', { name: 'Place in AR' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Rename|Share|Delete|Correct/ })).toBeNull();
+    expect(queryButton(/Rename|Share|Delete|Correct/)).toBeNull();
   });
 
   it('replaces Place in AR with the reason on an unsupported device', async () => {
@@ -54,7 +49,7 @@ describe('details', () => {
     await renderDetail();
 
     expect(screen.getByText("This device can't run AR")).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Place in AR' })).toBeNull();
+    expect(queryButton('Place in AR')).toBeNull();
   });
 
   it('offers the viewer instead of placement for a splat', async () => {
@@ -62,7 +57,7 @@ describe('details', () => {
     await renderDetail('Garden');
 
     expect(screen.getByRole('button', { name: 'View scene' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Place in AR' })).toBeNull();
+    expect(queryButton('Place in AR')).toBeNull();
   });
 });
 

@@ -9,7 +9,7 @@ import {
 } from '@/dev/FakeObjectCapture';
 
 import { advanceTime, renderApp, restartApp } from '../support/renderApp';
-import { pressButton } from '../support/userActions';
+import { pressButton, queryButton } from '../support/userActions';
 
 const PASS_DURATION_MS = IMAGES_PER_PASS * CAPTURE_STEP_MS;
 const PROCESSING_DURATION_MS = (RECONSTRUCTION_STEP_COUNT + 1) * CAPTURE_STEP_MS;
@@ -43,10 +43,6 @@ async function buildModel() {
   await scanForDuration(PASS_DURATION_MS);
   await pressButton('Finish');
   await advanceTime(PROCESSING_DURATION_MS);
-}
-
-function queryButton(name: string) {
-  return screen.queryByRole('button', { name });
 }
 
 describe('entry', () => {

@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '@/dev/createFakeServices';
 
 import { advanceTime, renderApp } from '../support/renderApp';
-import { pressButton } from '../support/userActions';
+import { pressButton, queryButton } from '../support/userActions';
 
 const STORE_DELAY_MS = 30_000;
 
@@ -84,7 +84,7 @@ describe('purchase', () => {
 
     expect(queryPaywall()).toBeNull();
     expect(screen.getByText('Roomtack Pro is unlocked')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Get Pro' })).toBeNull();
+    expect(queryButton('Get Pro')).toBeNull();
   });
 
   it('returns silently when cancelled', async () => {
@@ -140,7 +140,7 @@ describe('purchase', () => {
 
     await advanceTime(STORE_DELAY_MS);
 
-    expect(screen.queryByRole('button', { name: 'Get Pro' })).toBeNull();
+    expect(queryButton('Get Pro')).toBeNull();
   });
 });
 
@@ -176,7 +176,7 @@ describe('restore', () => {
 
     await pressButton('Restore purchases');
 
-    expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
+    expect(queryButton('OK')).toBeNull();
     expect(queryPaywall()).toBeOnTheScreen();
   });
 });

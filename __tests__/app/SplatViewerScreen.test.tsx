@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { FLOOR_POINTS, performAction, WALL_POINT } from '@/__tests__/support/arActions';
-import { importFiles, openLibrary, pressModelCard } from '@/__tests__/support/libraryActions';
-import { advanceTime, renderApp, restartApp } from '@/__tests__/support/renderApp';
-import { createGaussian } from '@/__tests__/support/splatFiles';
-import { setDiskFull } from '@/__tests__/support/storage';
-import { pressButton, pressControl } from '@/__tests__/support/userActions';
 import { PLANE_DELAY_MS, RELOCALIZATION_DELAY_MS } from '@/dev/ar/SimulatedTracking';
 import { createFakeServices, type FakeServices } from '@/dev/createFakeServices';
 import { encodeDotSplat } from '@/scripts/splatEncoding';
+import { FLOOR_POINTS, WALL_POINT } from '../support/arActions';
+import { performGesture } from '../support/gestures';
+import { importFiles, openLibrary, pressModelCard } from '../support/libraryActions';
+import { advanceTime, renderApp, restartApp } from '../support/renderApp';
+import { createGaussian } from '../support/splatFiles';
+import { setDiskFull } from '../support/storage';
+import { performAction, pressButton, pressControl } from '../support/userActions';
 
 const CORNERS = [
   createGaussian({ position: [0, 0, 0] }),
@@ -39,11 +38,6 @@ async function renderViewer(services?: FakeServices): Promise<FakeServices> {
   return renderedServices;
 }
 
-function fireGesture(testId: string, ...updates: object[]): Promise<void> {
-  const events = updates.map((update) => ({ ...update, state: State.ACTIVE }));
-  return performAction(() => fireGestureHandler(getByGestureTestId(testId), events));
-}
-
 async function startTabletop(): Promise<void> {
   await pressControl('radio', 'Tabletop AR');
   await advanceTime(PLANE_DELAY_MS);
@@ -51,7 +45,7 @@ async function startTabletop(): Promise<void> {
 
 async function placeScene(): Promise<void> {
   await startTabletop();
-  await fireGesture('splat-tap', FLOOR_POINTS[0]);
+  await performGesture('splat-tap', FLOOR_POINTS[0]);
 }
 
 describe('Immersive', () => {
@@ -129,7 +123,7 @@ describe('Tabletop AR', () => {
     await renderViewer();
     await startTabletop();
 
-    await fireGesture('splat-tap', WALL_POINT);
+    await performGesture('splat-tap', WALL_POINT);
 
     expect(screen.getByText('Point at a detected surface')).toBeOnTheScreen();
   });
@@ -174,7 +168,7 @@ describe('Tabletop AR', () => {
     await renderViewer();
     await placeScene();
 
-    await fireGesture('splat-pinch', { scale: 1 }, { scale: 40 });
+    await performGesture('splat-pinch', { scale: 1 }, [{ scale: 40 }]);
 
     expect(screen.getByText('600 × 300 × 120 cm')).toBeOnTheScreen();
   });

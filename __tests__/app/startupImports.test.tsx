@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openLibrary, pressModelCard } from '@/__tests__/support/libraryActions';
-import { renderApp } from '@/__tests__/support/renderApp';
-import { pressButton } from '@/__tests__/support/userActions';
+import { openLibrary, pressModelCard } from '../support/libraryActions';
+import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 /** three.js sets this global when it is evaluated, through whichever of its entry points. */
 function isThreeEvaluated(): boolean {

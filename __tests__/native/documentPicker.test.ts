@@ -1,7 +1,7 @@
 import type { DocumentPickerResult } from 'expo-document-picker';
 
-import { createExternalFileSystem } from '@/__tests__/support/externalFileSystem';
 import { createNativeDocumentPicker } from '@/native/documentPicker';
+import { createExternalFileSystem } from '../support/externalFileSystem';
 
 const IOS_URI = 'file:///container/tmp/com.roomtack.app-Inbox/Blue%20vase.USDZ';
 const ANDROID_URIS = ['content://documents/1', 'content://documents/2'];

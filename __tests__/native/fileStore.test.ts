@@ -2,11 +2,11 @@ import type { Asset } from 'expo-asset';
 // Under Jest, expo-file-system runs on the in-memory native module that it ships.
 import * as FileSystem from 'expo-file-system';
 
-import { seedSpace } from '@/__tests__/support/records';
 import { createFakeServices } from '@/dev/createFakeServices';
 import { stageFile } from '@/dev/stageFile';
 import { createNativeFileStore } from '@/native/fileStore';
 import { createAppServices } from '@/services/createAppServices';
+import { seedSpace } from '../support/records';
 
 const BYTES = Uint8Array.of(1, 2, 3, 4, 5);
 const ASSET_URI = 'file:///cache/armchair-top.webp';

@@ -1,7 +1,7 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 
-import { createExternalFileSystem } from '@/__tests__/support/externalFileSystem';
 import { createNativeGlSnapshotWriter } from '@/native/glSnapshotWriter';
+import { createExternalFileSystem } from '../support/externalFileSystem';
 
 const SNAPSHOT_URI = 'file:///caches/GLView/snapshot.png';
 const OUTPUT_URI = 'file:///temporary/overlay.png';

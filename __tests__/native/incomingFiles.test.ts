@@ -1,8 +1,8 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { DeviceEventEmitter } from 'react-native';
 
-import { createExternalFileSystem } from '@/__tests__/support/externalFileSystem';
 import { createNativeIncomingFiles } from '@/native/incomingFiles';
+import { createExternalFileSystem } from '../support/externalFileSystem';
 
 const INBOX_URL = 'file:///container/Documents/Inbox/Caf%C3%A9%20chair.usdz';
 const DATA_URL = 'file:///container/Documents/roomtack/data/model/1.usdz';

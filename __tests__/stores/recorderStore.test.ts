@@ -1,6 +1,6 @@
-import { startServices } from '@/__tests__/support/storage';
 import { MAX_VIDEO_DURATION_SECONDS } from '@/config/limits';
 import { createRecorderStore } from '@/stores/recorderStore';
+import { startServices } from '../support/storage';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,18 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MAPPED_DELAY_MS, RELOCALIZATION_DELAY_MS } from '@/dev/ar/SimulatedTracking';
 import { createFakeServices, type FakeServices } from '@/dev/createFakeServices';
-import { createAppServices } from '@/services/createAppServices';
 import { DRAFT_DEBOUNCE_MS } from '@/stores/draftScheduler';
 import type { ScreenPoint } from '@/types/geometry';
 import type { PlacedItem } from '@/types/space';
 
+import { performGesture } from './gestures';
 import { seedSpace } from './records';
 import { advanceTime, renderApp, restartApp } from './renderApp';
-import { getUserRecords, startServices } from './storage';
-import { pressButton } from './userActions';
+import { startServices } from './storage';
+import { pressButton, queryButton } from './userActions';
 
 /** Screen points on the simulated floor. */
 export const FLOOR_POINTS: ScreenPoint[] = [
@@ -22,26 +20,8 @@ export const FLOOR_POINTS: ScreenPoint[] = [
 ];
 export const WALL_POINT: ScreenPoint = { x: 20, y: 120 };
 
-/** Runs a gesture or an engine event, and the promises and renders that result. */
-export async function performAction(action: () => void): Promise<void> {
-  act(action);
-  await advanceTime(0);
-}
-
-/** Sends `start` as the gesture begins and activates, and then each of `updates`. */
-function performGesture(testId: string, start: object, updates: object[]): Promise<void> {
-  return performAction(() =>
-    fireGestureHandler(getByGestureTestId(testId), [
-      { ...start, state: State.BEGAN },
-      { ...start, state: State.ACTIVE },
-      ...updates.map((update) => ({ ...update, state: State.ACTIVE })),
-      { state: State.END },
-    ]),
-  );
-}
-
 export function tapScene(point: ScreenPoint): Promise<void> {
-  return performGesture('scene-tap', point, []);
+  return performGesture('scene-tap', point);
 }
 
 export function dragScene(start: ScreenPoint, ...path: ScreenPoint[]): Promise<void> {
@@ -71,7 +51,7 @@ export async function openSpace(name: string): Promise<void> {
 }
 
 export async function openTray(): Promise<void> {
-  if (screen.queryByRole('button', { name: 'Done' })) await pressButton('Done');
+  if (queryButton('Done')) await pressButton('Done');
   await pressButton('Open Library');
 }
 
@@ -128,9 +108,4 @@ export async function renderAppWithSpace(
   const services = createFakeServices();
   await seedSpace(await startServices(services), name, items);
   return renderApp(services);
-}
-
-/** Reads the disk as a new process would. */
-export async function readStoredRecords(services: FakeServices) {
-  return getUserRecords(await createAppServices(services));
 }

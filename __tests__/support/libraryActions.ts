@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { FakeServices } from '@/dev/createFakeServices';
 import type { SourceFile } from '@/dev/fakeExternalFiles';
 
-import { pressButton, pressControl } from './userActions';
+import { pressButton, pressControl, queryButton } from './userActions';
 
 export async function openLibrary(sourceLabel = 'Built-in'): Promise<void> {
   await pressControl('tab', 'Library');
@@ -15,7 +15,7 @@ function getCardLabelPattern(modelName: string): RegExp {
 }
 
 export function queryModelCard(modelName: string) {
-  return screen.queryByRole('button', { name: getCardLabelPattern(modelName) });
+  return queryButton(getCardLabelPattern(modelName));
 }
 
 export async function searchModels(query: string): Promise<void> {

@@ -1,7 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
-import { State } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Text } from 'react-native-svg';
 
 import type { FakeServices } from '@/dev/createFakeServices';
@@ -9,11 +6,11 @@ import { FIT_MARGIN } from '@/stores/floor-plan/viewportActions';
 import type { PlanPoint, ScreenPoint } from '@/types/geometry';
 import type { PlacedItem, Surface } from '@/types/space';
 
-import { performAction, readStoredRecords } from './arActions';
+import { startGesture } from './gestures';
 import { createRoomSurfaces } from './planning';
 import { seedSpace } from './records';
 import { renderApp } from './renderApp';
-import { startServices, type TestServices } from './storage';
+import { readStoredRecords, startServices, type TestServices } from './storage';
 import { pressButton } from './userActions';
 
 const ROOM_WIDTH_METERS = 4;
@@ -64,23 +61,6 @@ export async function renderPlan(
   await renderApp(services);
   await openPlan(spaceName);
   return services;
-}
-
-/** Unlike fireGestureHandler, this renders after each event and leaves the gesture active. */
-export async function startGesture(testId: string, start: object) {
-  const { handlerTag } = getByGestureTestId(testId);
-  const emitEvent = (eventName: string, event: object) =>
-    performAction(() => DeviceEventEmitter.emit(eventName, { ...start, handlerTag, ...event }));
-  const changeState = (oldState: State, state: State) =>
-    emitEvent('onGestureHandlerStateChange', { oldState, state });
-
-  await changeState(State.UNDETERMINED, State.BEGAN);
-  await changeState(State.BEGAN, State.ACTIVE);
-  return {
-    updateGesture: (update: object) =>
-      emitEvent('onGestureHandlerEvent', { ...update, state: State.ACTIVE }),
-    endGesture: (state: State = State.END) => changeState(State.ACTIVE, state),
-  };
 }
 
 export async function tapPlan(point: PlanPoint): Promise<void> {

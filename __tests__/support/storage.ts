@@ -59,3 +59,8 @@ export function getReferencedUris(services: AppServices): string[] {
   ];
   return paths.flatMap((path) => (path ? [services.fileStore.getUri(path)] : [])).sort();
 }
+
+/** Reads the disk as a new process would. */
+export async function readStoredRecords(services: FakeServices) {
+  return getUserRecords(await createAppServices(services));
+}

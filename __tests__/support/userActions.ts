@@ -21,3 +21,13 @@ export async function pressButtonTwice(name: string): Promise<void> {
   });
   await advanceTime(0);
 }
+
+/** Runs a gesture or an engine event, and the promises and renders that result. */
+export async function performAction(action: () => void): Promise<void> {
+  act(action);
+  await advanceTime(0);
+}
+
+export function queryButton(name: string | RegExp) {
+  return screen.queryByRole('button', { name });
+}

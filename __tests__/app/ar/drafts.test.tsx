@@ -1,27 +1,25 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  dragScene,
-  FLOOR_POINTS,
-  leaveArSession,
-  performAction,
-  placeModel,
-  readStoredRecords,
-  renderSessionWithItem,
-  restartAndContinueDraft,
-  saveSpace,
-  updateSpace,
-} from '@/__tests__/support/arActions';
-import { getPosesInRoom, matchNumbers } from '@/__tests__/support/poses';
-import { seedSpace } from '@/__tests__/support/records';
-import { advanceTime } from '@/__tests__/support/renderApp';
-import { setDiskFull, startServices } from '@/__tests__/support/storage';
-import { pressButton, pressControl } from '@/__tests__/support/userActions';
 import { RELOCALIZATION_TIMEOUT_MS } from '@/config/limits';
 import { MAPPED_DELAY_MS } from '@/dev/ar/SimulatedTracking';
 import { createFakeServices } from '@/dev/createFakeServices';
 import { DRAFT_SCAN_INTERVAL_MS } from '@/stores/ar/draftWriter';
 import { DRAFT_DEBOUNCE_MS } from '@/stores/draftScheduler';
+import {
+  dragScene,
+  FLOOR_POINTS,
+  leaveArSession,
+  placeModel,
+  renderSessionWithItem,
+  restartAndContinueDraft,
+  saveSpace,
+  updateSpace,
+} from '../../support/arActions';
+import { getPosesInRoom, matchNumbers } from '../../support/poses';
+import { seedSpace } from '../../support/records';
+import { advanceTime } from '../../support/renderApp';
+import { readStoredRecords, setDiskFull, startServices } from '../../support/storage';
+import { performAction, pressButton, pressControl } from '../../support/userActions';
 
 it('relocalizes a draft, including the edits made after its world map', async () => {
   const services = await renderSessionWithItem();

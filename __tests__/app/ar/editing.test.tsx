@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeServices } from '@/dev/createFakeServices';
+import { convertHeightToStep } from '@/services/ar/heightSteps';
+import { getPosition, getYaw, getYawTowards } from '@/utils/pose';
 import {
   dragScene,
   FLOOR_POINTS,
-  performAction,
   pickModel,
   pinchScene,
   placeModel,
@@ -12,13 +14,10 @@ import {
   tapScene,
   twistScene,
   WALL_POINT,
-} from '@/__tests__/support/arActions';
-import { getPosesInRoom, matchNumbers } from '@/__tests__/support/poses';
-import { renderApp, restartApp } from '@/__tests__/support/renderApp';
-import { pressButton, pressControl } from '@/__tests__/support/userActions';
-import { createFakeServices } from '@/dev/createFakeServices';
-import { convertHeightToStep } from '@/services/ar/heightSteps';
-import { getPosition, getYaw, getYawTowards } from '@/utils/pose';
+} from '../../support/arActions';
+import { getPosesInRoom, matchNumbers } from '../../support/poses';
+import { renderApp, restartApp } from '../../support/renderApp';
+import { performAction, pressButton, pressControl, queryButton } from '../../support/userActions';
 
 function fireSliderEvent(eventName: string, heightOffset: number): Promise<void> {
   const slider = screen.getByLabelText(/^Height,/);
@@ -191,7 +190,7 @@ describe('toolbar', () => {
 
   it('offers no Animation for a model without clips', async () => {
     await renderSessionWithItem('Armchair');
-    expect(screen.queryByRole('button', { name: 'Animation' })).toBeNull();
+    expect(queryButton('Animation')).toBeNull();
   });
 
   it('shows the size in imperial units', async () => {

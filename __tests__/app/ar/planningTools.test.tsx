@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getPosition } from '@/utils/pose';
 import {
   dragScene,
   FLOOR_POINTS,
@@ -8,11 +9,10 @@ import {
   renderSessionWithItem,
   startArSession,
   tapScene,
-} from '@/__tests__/support/arActions';
-import { getPosesInRoom, matchNumbers } from '@/__tests__/support/poses';
-import { advanceTime, renderApp } from '@/__tests__/support/renderApp';
-import { pressButton, pressControl } from '@/__tests__/support/userActions';
-import { getPosition } from '@/utils/pose';
+} from '../../support/arActions';
+import { getPosesInRoom, matchNumbers } from '../../support/poses';
+import { advanceTime, renderApp } from '../../support/renderApp';
+import { pressButton, pressControl } from '../../support/userActions';
 
 /** The world origin is the camera, which looks along -Z. */
 const FLOOR_Y = -1.45;

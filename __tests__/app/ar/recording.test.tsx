@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  performAction,
-  placeModel,
-  readStoredRecords,
-  saveSpace,
-  startArSession,
-} from '@/__tests__/support/arActions';
-import { advanceTime, renderApp } from '@/__tests__/support/renderApp';
-import { pressButton, pressControl } from '@/__tests__/support/userActions';
 import type { FakeServices } from '@/dev/createFakeServices';
+import { placeModel, saveSpace, startArSession } from '../../support/arActions';
+import { advanceTime, renderApp } from '../../support/renderApp';
+import { readStoredRecords } from '../../support/storage';
+import { performAction, pressButton, pressControl } from '../../support/userActions';
 
 let services: FakeServices;
 

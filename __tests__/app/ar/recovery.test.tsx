@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { RELOCALIZATION_TIMEOUT_MS } from '@/config/limits';
+import { MAPPED_DELAY_MS, RELOCALIZATION_DELAY_MS } from '@/dev/ar/SimulatedTracking';
+import { getPosition, getYaw } from '@/utils/pose';
 import {
   dragScene,
   FLOOR_POINTS,
   openSpace,
-  performAction,
-  readStoredRecords,
   renderAppWithSpace,
   renderSessionWithItem,
   saveSpace,
@@ -13,14 +14,12 @@ import {
   tapScene,
   twistScene,
   updateSpace,
-} from '@/__tests__/support/arActions';
-import { getPosesInRoom, matchNumbers } from '@/__tests__/support/poses';
-import { createPlacedItem } from '@/__tests__/support/records';
-import { advanceTime, renderApp, restartApp } from '@/__tests__/support/renderApp';
-import { pressButton } from '@/__tests__/support/userActions';
-import { RELOCALIZATION_TIMEOUT_MS } from '@/config/limits';
-import { MAPPED_DELAY_MS, RELOCALIZATION_DELAY_MS } from '@/dev/ar/SimulatedTracking';
-import { getPosition, getYaw } from '@/utils/pose';
+} from '../../support/arActions';
+import { getPosesInRoom, matchNumbers } from '../../support/poses';
+import { createPlacedItem } from '../../support/records';
+import { advanceTime, renderApp, restartApp } from '../../support/renderApp';
+import { readStoredRecords } from '../../support/storage';
+import { performAction, pressButton, queryButton } from '../../support/userActions';
 
 async function renderTimedOutSpace() {
   const services = await renderAppWithSpace('Den');
@@ -97,7 +96,7 @@ describe('opening a Space', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('button', { name: 'Save as new' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Update' })).toBeNull();
+    expect(queryButton('Update')).toBeNull();
     expect(services.arEngine.getItems()).toEqual([]);
     expect(await readStoredRecords(services)).toEqual(expectedRecords);
   });
@@ -168,7 +167,7 @@ describe('"Place layout by hand"', () => {
     await performAction(() => arEngine.setInterrupted(true));
     await performAction(() => arEngine.setInterrupted(false));
     await advanceTime(RELOCALIZATION_TIMEOUT_MS);
-    expect(screen.queryByRole('button', { name: 'Open without restoring' })).toBeNull();
+    expect(queryButton('Open without restoring')).toBeNull();
 
     await beginAlignment();
 

@@ -1,24 +1,27 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeServices } from '@/dev/createFakeServices';
 import {
   dragScene,
   FLOOR_POINTS,
   leaveArSession,
   openSpace,
-  performAction,
   placeModel,
-  readStoredRecords,
   renderSessionWithItem,
   saveSpace,
   twistScene,
   updateSpace,
-} from '@/__tests__/support/arActions';
-import { getPosesInRoom, matchNumbers } from '@/__tests__/support/poses';
-import { seedSpace } from '@/__tests__/support/records';
-import { restartApp } from '@/__tests__/support/renderApp';
-import { setDiskFull, startServices } from '@/__tests__/support/storage';
-import { pressButton, pressButtonTwice } from '@/__tests__/support/userActions';
-import { createFakeServices } from '@/dev/createFakeServices';
+} from '../../support/arActions';
+import { getPosesInRoom, matchNumbers } from '../../support/poses';
+import { seedSpace } from '../../support/records';
+import { restartApp } from '../../support/renderApp';
+import { readStoredRecords, setDiskFull, startServices } from '../../support/storage';
+import {
+  performAction,
+  pressButton,
+  pressButtonTwice,
+  queryButton,
+} from '../../support/userActions';
 
 describe('Save sheet', () => {
   it('asks for a name', async () => {
@@ -63,7 +66,7 @@ describe('Save sheet', () => {
 
     await pressButtonTwice('Save Space');
 
-    expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
+    expect(queryButton('OK')).toBeNull();
     expect((await readStoredRecords(services)).spaces).toHaveLength(1);
   });
 

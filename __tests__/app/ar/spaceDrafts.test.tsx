@@ -1,25 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
+import { MAPPED_DELAY_MS } from '@/dev/ar/SimulatedTracking';
+import type { FakeServices } from '@/dev/createFakeServices';
 import {
   dragScene,
   FLOOR_POINTS,
   leaveArSession,
   openSpace,
-  performAction,
   placeModel,
-  readStoredRecords,
   renderSessionWithItem,
   restartAndContinueDraft,
   saveSpace,
   updateSpace,
-} from '@/__tests__/support/arActions';
-import { getPosesInRoom, matchNumbers } from '@/__tests__/support/poses';
-import { createPlacedItem, seedDraft, seedSpace } from '@/__tests__/support/records';
-import { advanceTime, renderApp } from '@/__tests__/support/renderApp';
-import { startServices, type TestServices } from '@/__tests__/support/storage';
-import { pressButton } from '@/__tests__/support/userActions';
-import { MAPPED_DELAY_MS } from '@/dev/ar/SimulatedTracking';
-import type { FakeServices } from '@/dev/createFakeServices';
+} from '../../support/arActions';
+import { getPosesInRoom, matchNumbers } from '../../support/poses';
+import { createPlacedItem, seedDraft, seedSpace } from '../../support/records';
+import { advanceTime, renderApp } from '../../support/renderApp';
+import { readStoredRecords, startServices, type TestServices } from '../../support/storage';
+import { performAction, pressButton } from '../../support/userActions';
 
 describe('a draft of 1 item whose Space was saved with 3 items since', () => {
   let services: TestServices;

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { leaveArSession, performAction, startArSession } from '@/__tests__/support/arActions';
-import { advanceTime, renderApp } from '@/__tests__/support/renderApp';
-import { pressButton, pressControl } from '@/__tests__/support/userActions';
 import { MAPPED_DELAY_MS, PLANE_DELAY_MS } from '@/dev/ar/SimulatedTracking';
+import { leaveArSession, startArSession } from '../../support/arActions';
+import { advanceTime, renderApp } from '../../support/renderApp';
+import { performAction, pressButton, pressControl, queryButton } from '../../support/userActions';
 
 describe('camera gate', () => {
   it('explains the need before it shows the system prompt', async () => {
@@ -44,7 +44,7 @@ it('coaches and hides the controls until a surface is found', async () => {
   await renderApp();
   await pressButton('New AR session');
   expect(screen.getByText('Move slowly to find a surface')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Open Library' })).toBeNull();
+  expect(queryButton('Open Library')).toBeNull();
 
   await advanceTime(PLANE_DELAY_MS);
 

@@ -3,22 +3,22 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { Image } from 'react-native-svg';
 
-import { installFormatV1Fixture } from '@/__tests__/support/formatV1';
+import { installFormatV1Fixture } from '../../support/formatV1';
+import { startGesture } from '../../support/gestures';
 import {
   dragPlan,
   getCanvasPoint,
   getDrawingLabels,
   openPlan,
   renderPlan,
-  startGesture,
   startPlanDrag,
   tapPlan,
-} from '@/__tests__/support/planActions';
-import { createCatalogItem, createRoomSurfaces } from '@/__tests__/support/planning';
-import { createPlacedItem, seedImport } from '@/__tests__/support/records';
-import { renderApp } from '@/__tests__/support/renderApp';
-import { createTestPlatform, startServices } from '@/__tests__/support/storage';
-import { pressButton } from '@/__tests__/support/userActions';
+} from '../../support/planActions';
+import { createCatalogItem, createRoomSurfaces } from '../../support/planning';
+import { createPlacedItem, seedImport } from '../../support/records';
+import { renderApp } from '../../support/renderApp';
+import { createTestPlatform, startServices } from '../../support/storage';
+import { pressButton } from '../../support/userActions';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
+import type { PlanPoint } from '@/types/geometry';
+import { getPosition, getYaw } from '@/utils/pose';
 import {
   dragPlan,
   getCanvasPoint,
@@ -9,18 +11,16 @@ import {
   savePlan,
   startPlanDrag,
   tapPlan,
-} from '@/__tests__/support/planActions';
-import { createCatalogItem, createRoomSurfaces } from '@/__tests__/support/planning';
-import { matchNumbers } from '@/__tests__/support/poses';
-import { pressButton } from '@/__tests__/support/userActions';
-import type { PlanPoint } from '@/types/geometry';
-import { getPosition, getYaw } from '@/utils/pose';
+} from '../../support/planActions';
+import { createCatalogItem, createRoomSurfaces } from '../../support/planning';
+import { matchNumbers } from '../../support/poses';
+import { pressButton, queryButton } from '../../support/userActions';
 
 /** 32 points in front of an armchair at the origin, which is 0.8 m deep. */
 const ROTATION_HANDLE: PlanPoint = [0, 0.72];
 
 function hasUnsavedEdits(): boolean {
-  return screen.queryByRole('button', { name: 'Save' }) !== null;
+  return queryButton('Save') !== null;
 }
 
 async function renderSelectedArmchair(roomYawDegrees = 0) {

@@ -1,13 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  getDrawingLabels,
-  renderPlan,
-  startPlanDrag,
-  tapPlan,
-} from '@/__tests__/support/planActions';
-import { createCatalogItem } from '@/__tests__/support/planning';
-import { pressButton, pressControl } from '@/__tests__/support/userActions';
+import { getDrawingLabels, renderPlan, startPlanDrag, tapPlan } from '../../support/planActions';
+import { createCatalogItem } from '../../support/planning';
+import { pressButton, pressControl } from '../../support/userActions';
 
 function expectDistance(expectedLabel: string): void {
   expect(screen.getByRole('heading', { name: expectedLabel })).toBeOnTheScreen();

@@ -2,29 +2,26 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 
+import { DRAFT_DEBOUNCE_MS } from '@/stores/draftScheduler';
+import { createPose, getPosition, multiplyPoses } from '@/utils/pose';
 import {
   leaveArSession,
   openSpace,
-  performAction,
-  readStoredRecords,
   renderSessionWithItem,
   saveSpace,
-} from '@/__tests__/support/arActions';
+} from '../../support/arActions';
+import { dragPlan, layOutCanvas, openPlan, renderPlan, savePlan } from '../../support/planActions';
+import { createCatalogItem } from '../../support/planning';
+import { getPosesInRoom, matchNumbers } from '../../support/poses';
+import { createPlacedItem, seedDraft, seedSpace } from '../../support/records';
+import { advanceTime, renderApp, restartApp } from '../../support/renderApp';
 import {
-  dragPlan,
-  layOutCanvas,
-  openPlan,
-  renderPlan,
-  savePlan,
-} from '@/__tests__/support/planActions';
-import { createCatalogItem } from '@/__tests__/support/planning';
-import { getPosesInRoom, matchNumbers } from '@/__tests__/support/poses';
-import { createPlacedItem, seedDraft, seedSpace } from '@/__tests__/support/records';
-import { advanceTime, renderApp, restartApp } from '@/__tests__/support/renderApp';
-import { setDiskFull, startServices, type TestServices } from '@/__tests__/support/storage';
-import { pressButton } from '@/__tests__/support/userActions';
-import { DRAFT_DEBOUNCE_MS } from '@/stores/draftScheduler';
-import { createPose, getPosition, multiplyPoses } from '@/utils/pose';
+  readStoredRecords,
+  setDiskFull,
+  startServices,
+  type TestServices,
+} from '../../support/storage';
+import { performAction, pressButton } from '../../support/userActions';
 
 let services: TestServices;
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderPlan, tapPlan } from '@/__tests__/support/planActions';
-import { createCatalogItem } from '@/__tests__/support/planning';
-import { createPlacedItem, seedImport } from '@/__tests__/support/records';
-import { setDiskFull, startServices, type TestServices } from '@/__tests__/support/storage';
-import { pressButton } from '@/__tests__/support/userActions';
 import { MAX_FIRST_PAGE_ROW_COUNT, ROWS_PER_PAGE } from '@/services/planning/pdf/planDocument';
+import { renderPlan, tapPlan } from '../../support/planActions';
+import { createCatalogItem } from '../../support/planning';
+import { createPlacedItem, seedImport } from '../../support/records';
+import { setDiskFull, startServices, type TestServices } from '../../support/storage';
+import { pressButton } from '../../support/userActions';
 
 async function sharePdf({ pdfWriter }: TestServices): Promise<string> {
   await pressButton('Share as PDF');

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { seedImport, seedPro, seedSpace } from '@/__tests__/support/records';
-import { renderApp } from '@/__tests__/support/renderApp';
-import { startServices, type TestServices } from '@/__tests__/support/storage';
-import { pressControl } from '@/__tests__/support/userActions';
 import { DARK_PALETTE } from '@/config/designTokens';
 import { stageFile } from '@/dev/stageFile';
+import { seedImport, seedPro, seedSpace } from '../../support/records';
+import { renderApp } from '../../support/renderApp';
+import { startServices, type TestServices } from '../../support/storage';
+import { pressControl } from '../../support/userActions';
 
 async function openSettings(services?: TestServices) {
   await renderApp(services);

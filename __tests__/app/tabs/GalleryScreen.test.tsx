@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { seedCapture, seedSpace } from '@/__tests__/support/records';
-import { renderApp } from '@/__tests__/support/renderApp';
-import { startServices } from '@/__tests__/support/storage';
-import { pressButton, pressControl } from '@/__tests__/support/userActions';
+import { seedCapture, seedSpace } from '../../support/records';
+import { renderApp } from '../../support/renderApp';
+import { startServices } from '../../support/storage';
+import { pressButton, pressControl, queryButton } from '../../support/userActions';
 
 /** One photo, and one 12-second video taken in the Space "Den". */
 async function openGallery() {
@@ -83,7 +83,7 @@ test('deletes only the selected captures', async () => {
 
   await deleteWithConfirmation();
 
-  expect(screen.queryByRole('button', { name: /^Video/ })).toBeNull();
+  expect(queryButton(/^Video/)).toBeNull();
   expect(screen.getByRole('button', { name: /^Photo/ })).toBeOnTheScreen();
 });
 

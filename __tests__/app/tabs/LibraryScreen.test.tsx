@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { seedImports } from '@/__tests__/support/importFixtures';
-import { openLibrary, queryModelCard, searchModels } from '@/__tests__/support/libraryActions';
-import { seedPro, stageSplat } from '@/__tests__/support/records';
-import { renderApp } from '@/__tests__/support/renderApp';
-import { startServices, type TestServices } from '@/__tests__/support/storage';
-import { pressButton, pressControl } from '@/__tests__/support/userActions';
+import { seedImports } from '../../support/importFixtures';
+import { openLibrary, queryModelCard, searchModels } from '../../support/libraryActions';
+import { seedPro, stageSplat } from '../../support/records';
+import { renderApp } from '../../support/renderApp';
+import { startServices, type TestServices } from '../../support/storage';
+import { pressButton, pressControl } from '../../support/userActions';
 
 let services: TestServices;
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createPlacedItem, seedDraft, seedPro, seedSpace } from '@/__tests__/support/records';
-import { renderApp } from '@/__tests__/support/renderApp';
-import { setDiskFull, startServices } from '@/__tests__/support/storage';
-import { pressButton, pressButtonTwice } from '@/__tests__/support/userActions';
+import { createPlacedItem, seedDraft, seedPro, seedSpace } from '../../support/records';
+import { renderApp } from '../../support/renderApp';
+import { setDiskFull, startServices } from '../../support/storage';
+import { pressButton, pressButtonTwice } from '../../support/userActions';
 
 async function renderHome(...spaceNames: string[]) {
   const services = await startServices();

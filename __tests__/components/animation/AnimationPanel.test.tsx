@@ -5,12 +5,12 @@ import {
   saveSpace,
   startArSession,
   tapScene,
-} from '@/__tests__/support/arActions';
-import { pressModelCard } from '@/__tests__/support/libraryActions';
-import { seedImport, seedPro } from '@/__tests__/support/records';
-import { advanceTime, renderApp, restartApp } from '@/__tests__/support/renderApp';
-import { startServices, type TestServices } from '@/__tests__/support/storage';
-import { pressButton, pressControl } from '@/__tests__/support/userActions';
+} from '../../support/arActions';
+import { pressModelCard } from '../../support/libraryActions';
+import { seedImport, seedPro } from '../../support/records';
+import { advanceTime, renderApp, restartApp } from '../../support/renderApp';
+import { startServices, type TestServices } from '../../support/storage';
+import { pressButton, pressControl } from '../../support/userActions';
 
 const CLIP_DURATION_SECONDS = 2;
 

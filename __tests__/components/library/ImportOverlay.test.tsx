@@ -1,18 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { FREE_IMPORT_LIMIT } from '@/config/limits';
+import { createFakeServices } from '@/dev/createFakeServices';
+import type { Vector3 } from '@/types/geometry';
 import {
   createTextFile,
   createUsdzFile,
   seedImports,
   suspendNextInspection,
-} from '@/__tests__/support/importFixtures';
-import { importFiles, openLibrary, queryModelCard } from '@/__tests__/support/libraryActions';
-import { advanceTime, renderApp } from '@/__tests__/support/renderApp';
-import { startServices } from '@/__tests__/support/storage';
-import { pressButton, pressControl } from '@/__tests__/support/userActions';
-import { FREE_IMPORT_LIMIT } from '@/config/limits';
-import { createFakeServices } from '@/dev/createFakeServices';
-import type { Vector3 } from '@/types/geometry';
+} from '../../support/importFixtures';
+import { importFiles, openLibrary, queryModelCard } from '../../support/libraryActions';
+import { advanceTime, renderApp } from '../../support/renderApp';
+import { startServices } from '../../support/storage';
+import { pressButton, pressControl, queryButton } from '../../support/userActions';
 
 const THREE_FILES = ['Vase.usdz', 'Bowl.usdz', 'Clock.usdz'].map((name) => createUsdzFile(name));
 
@@ -48,7 +48,7 @@ describe('results', () => {
   it('shows nothing when the picker is cancelled', async () => {
     await importFiles(await renderLibrary(), []);
 
-    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+    expect(queryButton('Close')).toBeNull();
   });
 });
 
@@ -72,7 +72,7 @@ describe('progress', () => {
     resumeInspection();
     await advanceTime(0);
 
-    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+    expect(queryButton('Close')).toBeNull();
     expect(services.fileStore.listAllUris()).toEqual([]);
   });
 

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { FLOOR_POINTS, openTray, startArSession, tapScene } from '@/__tests__/support/arActions';
-import { createSplatFile, createUsdzFile } from '@/__tests__/support/importFixtures';
-import { importFiles, pressModelCard, queryModelCard } from '@/__tests__/support/libraryActions';
-import { seedImport, stageSplat } from '@/__tests__/support/records';
-import { renderApp } from '@/__tests__/support/renderApp';
-import { startServices, type TestServices } from '@/__tests__/support/storage';
-import { pressButton, pressControl } from '@/__tests__/support/userActions';
+import { FLOOR_POINTS, openTray, startArSession, tapScene } from '../../support/arActions';
+import { createSplatFile, createUsdzFile } from '../../support/importFixtures';
+import { importFiles, pressModelCard, queryModelCard } from '../../support/libraryActions';
+import { seedImport, stageSplat } from '../../support/records';
+import { renderApp } from '../../support/renderApp';
+import { startServices, type TestServices } from '../../support/storage';
+import { pressButton, pressControl, queryButton } from '../../support/userActions';
 
 let services: TestServices;
 
@@ -42,7 +42,7 @@ describe('ModelTray', () => {
   it('omits object capture', async () => {
     await pressControl('radio', 'Captured');
 
-    expect(screen.queryByRole('button', { name: 'Scan an object' })).toBeNull();
+    expect(queryButton('Scan an object')).toBeNull();
   });
 
   it('imports and places a model without leaving the session', async () => {

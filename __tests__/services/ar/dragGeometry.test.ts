@@ -1,7 +1,7 @@
-import { matchNumbers } from '@/__tests__/support/poses';
 import { createRay } from '@/dev/ar/rays';
 import { createGrab, getDraggedPosition } from '@/services/ar/dragGeometry';
 import type { Vector3 } from '@/types/geometry';
+import { matchNumbers } from '../../support/poses';
 
 const CAMERA_POSITION: Vector3 = [0, 1.5, 0];
 const ITEM_POSITION: Vector3 = [0, 0, -2];

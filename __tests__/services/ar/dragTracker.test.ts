@@ -1,7 +1,7 @@
-import { matchNumbers } from '@/__tests__/support/poses';
 import { createRay } from '@/dev/ar/rays';
 import { type DragTarget, startDrag } from '@/services/ar/dragTracker';
 import type { Ray } from '@/types/geometry';
+import { matchNumbers } from '../../support/poses';
 
 const QUERY_DURATION_MS = 10;
 

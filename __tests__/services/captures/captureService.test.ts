@@ -1,4 +1,4 @@
-import { seedCapture, stageCapture } from '@/__tests__/support/records';
+import { seedCapture, stageCapture } from '../../support/records';
 import {
   getReferencedUris,
   getUserRecords,
@@ -6,7 +6,7 @@ import {
   setDiskFull,
   startServices,
   type TestServices,
-} from '@/__tests__/support/storage';
+} from '../../support/storage';
 
 let services: TestServices;
 

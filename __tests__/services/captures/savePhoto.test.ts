@@ -1,5 +1,5 @@
-import { startServices } from '@/__tests__/support/storage';
 import { savePhoto } from '@/services/captures/savePhoto';
+import { startServices } from '../../support/storage';
 
 test('refuses a photo when storage is low', async () => {
   const services = await startServices();

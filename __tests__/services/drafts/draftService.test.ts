@@ -1,10 +1,10 @@
-import { seedDraft, seedSpace } from '@/__tests__/support/records';
+import { seedDraft, seedSpace } from '../../support/records';
 import {
   getReferencedUris,
   restartServices,
   startServices,
   type TestServices,
-} from '@/__tests__/support/storage';
+} from '../../support/storage';
 
 let services: TestServices;
 

@@ -1,11 +1,11 @@
-import { seedPro, seedSpace } from '@/__tests__/support/records';
+import type { StoreEntitlement } from '@/types/billing';
+import { seedPro, seedSpace } from '../../support/records';
 import {
   restartServices,
   setDiskFull,
   startServices,
   type TestServices,
-} from '@/__tests__/support/storage';
-import type { StoreEntitlement } from '@/types/billing';
+} from '../../support/storage';
 
 let services: TestServices;
 

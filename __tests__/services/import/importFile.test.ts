@@ -1,19 +1,19 @@
+import { FREE_IMPORT_LIMIT, MAX_IMPORT_BYTES, STORAGE_RESERVE_BYTES } from '@/config/limits';
+import { copySourceFile, type SourceFile } from '@/dev/fakeExternalFiles';
+import { importFile, type ImportOptions } from '@/services/import/importFile';
 import {
   createSplatFile,
   createTextFile,
   createUsdzFile,
   seedImports,
-} from '@/__tests__/support/importFixtures';
-import { seedPro } from '@/__tests__/support/records';
+} from '../../support/importFixtures';
+import { seedPro } from '../../support/records';
 import {
   getReferencedUris,
   getUserRecords,
   startServices,
   type TestServices,
-} from '@/__tests__/support/storage';
-import { FREE_IMPORT_LIMIT, MAX_IMPORT_BYTES, STORAGE_RESERVE_BYTES } from '@/config/limits';
-import { copySourceFile, type SourceFile } from '@/dev/fakeExternalFiles';
-import { importFile, type ImportOptions } from '@/services/import/importFile';
+} from '../../support/storage';
 
 let services: TestServices;
 

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { matchNumbers } from '@/__tests__/support/poses';
 import { alignItems, getBottomCenter } from '@/services/layout/alignment';
 import { createItem } from '@/services/layout/itemEdits';
 import type { Vector3 } from '@/types/geometry';
 import type { PlacedItem } from '@/types/space';
 import { createPose, getDistance, getPosition, invertPose, multiplyPoses } from '@/utils/pose';
+import { matchNumbers } from '../../support/poses';
 
 const coordinate = fc
   .integer({ min: -20_000, max: 20_000 })

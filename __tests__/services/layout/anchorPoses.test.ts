@@ -1,8 +1,8 @@
-import { matchNumbers } from '@/__tests__/support/poses';
 import { attachAnchorPoses, restoreItemPoses } from '@/services/layout/anchorPoses';
 import { createItem } from '@/services/layout/itemEdits';
 import type { Vector3 } from '@/types/geometry';
 import { createPose, getPosition } from '@/utils/pose';
+import { matchNumbers } from '../../support/poses';
 
 function createStoredItem(
   id: string,

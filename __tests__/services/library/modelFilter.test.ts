@@ -1,7 +1,7 @@
-import { seedImport } from '@/__tests__/support/records';
-import { startServices } from '@/__tests__/support/storage';
 import { filterModels, listCategories, type ModelFilter } from '@/services/library/modelFilter';
 import type { Model } from '@/types/model';
+import { seedImport } from '../../support/records';
+import { startServices } from '../../support/storage';
 
 const MODEL_NAMES = ['Armchair', 'Dining chair', 'Floor lamp', 'Café chair (old)'];
 

@@ -1,3 +1,6 @@
+import { FREE_IMPORT_LIMIT } from '@/config/limits';
+import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
+import { SPLAT_CATALOG } from '@/data/splatCatalog';
 import {
   createPlacedItem,
   seedDraft,
@@ -6,7 +9,7 @@ import {
   seedSpace,
   stageModel,
   stageSplat,
-} from '@/__tests__/support/records';
+} from '../../support/records';
 import {
   getReferencedUris,
   getUserRecords,
@@ -14,10 +17,7 @@ import {
   setDiskFull,
   startServices,
   type TestServices,
-} from '@/__tests__/support/storage';
-import { FREE_IMPORT_LIMIT } from '@/config/limits';
-import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
-import { SPLAT_CATALOG } from '@/data/splatCatalog';
+} from '../../support/storage';
 
 let services: TestServices;
 

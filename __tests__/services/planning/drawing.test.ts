@@ -1,9 +1,3 @@
-import {
-  createBoxFootprint,
-  createCatalogFootprint,
-  createHorizontalSurface,
-  createRoomSurfaces,
-} from '@/__tests__/support/planning';
 import { LIGHT_PLAN_COLORS } from '@/config/planColors';
 import { drawConflictTint, drawItem } from '@/services/planning/drawing/drawItems';
 import { drawRoom } from '@/services/planning/drawing/drawRoom';
@@ -12,6 +6,12 @@ import { drawRowNumbers } from '@/services/planning/pdf/drawRowNumbers';
 import { createItemSchedule } from '@/services/planning/pdf/itemSchedule';
 import { extractRoom } from '@/services/planning/room';
 import type { Surface } from '@/types/space';
+import {
+  createBoxFootprint,
+  createCatalogFootprint,
+  createHorizontalSurface,
+  createRoomSurfaces,
+} from '../../support/planning';
 
 const OPTIONS: DrawingOptions = {
   yaw: 0,

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
-import { createBoxFootprint, createCatalogFootprint } from '@/__tests__/support/planning';
-import { createPlacedItem } from '@/__tests__/support/records';
 import { findConflictingFootprints } from '@/services/planning/collisions';
 import { checkFit, describeFit, hasConflict } from '@/services/planning/fit';
 import { createFootprint, type Footprint } from '@/services/planning/footprints';
 import type { Vector3 } from '@/types/geometry';
 import { getLength, type Segment } from '@/utils/planPoints';
+import { createBoxFootprint, createCatalogFootprint } from '../../support/planning';
+import { createPlacedItem } from '../../support/records';
 
 const UNIT_CUBE: Vector3 = [1, 1, 1];
 const RUG: Vector3 = [3, 0.01, 2];

@@ -1,7 +1,7 @@
-import { createCatalogFootprint } from '@/__tests__/support/planning';
 import { COLLISION_SHAPE_BY_NAME } from '@/data/collisionShapes';
 import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
 import { sortByDrawingOrder } from '@/services/planning/footprints';
+import { createCatalogFootprint } from '../../support/planning';
 
 it('has a built-in model for each named collision shape', () => {
   expect(FURNITURE_CATALOG.map(({ name }) => name)).toEqual(

@@ -1,12 +1,12 @@
-import {
-  createBoxFootprint,
-  createHorizontalSurface,
-  type Placement,
-} from '@/__tests__/support/planning';
 import type { Footprint } from '@/services/planning/footprints';
 import { findRestingEdit } from '@/services/planning/planEdits';
 import { extractRoom } from '@/services/planning/room';
 import { createPose } from '@/utils/pose';
+import {
+  createBoxFootprint,
+  createHorizontalSurface,
+  type Placement,
+} from '../../support/planning';
 
 /** A real table stands at the origin. */
 const ROOM = extractRoom([createHorizontalSurface(6, 6), createHorizontalSurface(1, 1, 0.75)], []);

@@ -1,16 +1,16 @@
 import fc from 'fast-check';
 
+import { findPlanYaw, getScanBounds } from '@/services/planning/planBounds';
+import { extractRoom } from '@/services/planning/room';
+import type { Surface } from '@/types/space';
 import {
   createBoxFootprint,
   createCatalogItem,
   createHorizontalSurface,
   createRoomSurfaces,
   createWallSurface,
-} from '@/__tests__/support/planning';
-import { matchNumbers } from '@/__tests__/support/poses';
-import { findPlanYaw, getScanBounds } from '@/services/planning/planBounds';
-import { extractRoom } from '@/services/planning/room';
-import type { Surface } from '@/types/space';
+} from '../../support/planning';
+import { matchNumbers } from '../../support/poses';
 
 const FLOOR = createHorizontalSurface(4, 5);
 

@@ -1,10 +1,10 @@
+import type { Settings } from '@/types/settings';
 import {
   createTestPlatform,
   restartServices,
   setDiskFull,
   startServices,
-} from '@/__tests__/support/storage';
-import type { Settings } from '@/types/settings';
+} from '../../support/storage';
 
 it.each(['metric', 'imperial'] as const)(
   'defaults units to regionUnits %s',

@@ -1,3 +1,4 @@
+import type { Surface } from '@/types/space';
 import {
   createPlacedItem,
   seedCapture,
@@ -5,15 +6,14 @@ import {
   seedPro,
   seedSpace,
   stageScan,
-} from '@/__tests__/support/records';
+} from '../../support/records';
 import {
   getReferencedUris,
   restartServices,
   setDiskFull,
   startServices,
   type TestServices,
-} from '@/__tests__/support/storage';
-import type { Surface } from '@/types/space';
+} from '../../support/storage';
 
 let services: TestServices;
 

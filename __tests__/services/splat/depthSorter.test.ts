@@ -1,16 +1,16 @@
 import fc from 'fast-check';
 
-import { createGaussian, createGaussianSequence } from '@/__tests__/support/splatFiles';
+import type { Gaussian } from '@/scripts/splatEncoding';
+import { DepthSorter } from '@/services/splat/depthSorter';
+import type { Matrix4 } from '@/types/geometry';
+import { createPose, getPosition, multiplyPoses } from '@/utils/pose';
+import { createGaussian, createGaussianSequence } from '../../support/splatFiles';
 import {
   arbitraryGaussian,
   createSplatScene,
   PROPERTY_PARAMETERS,
   UNLIMITED_SLICER,
-} from '@/__tests__/support/splatSources';
-import type { Gaussian } from '@/scripts/splatEncoding';
-import { DepthSorter } from '@/services/splat/depthSorter';
-import type { Matrix4 } from '@/types/geometry';
-import { createPose, getPosition, multiplyPoses } from '@/utils/pose';
+} from '../../support/splatSources';
 
 /** A camera at x = -10 that looks along +X. */
 const ALONG_X_MATRIX = createPose([0, 0, -10], Math.PI / 2);

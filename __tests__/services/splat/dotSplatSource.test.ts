@@ -1,20 +1,20 @@
 import fc from 'fast-check';
 
+import { createRandomGenerator } from '@/scripts/seededRandom';
+import { encodeDotSplat } from '@/scripts/splatEncoding';
 import {
   createGaussian,
   createGaussianSequence,
   encodePly,
   encodeText,
-} from '@/__tests__/support/splatFiles';
+} from '../../support/splatFiles';
 import {
   arbitraryGaussians,
   decodeFile,
   expectGaussians,
   matchRefusal,
   PROPERTY_PARAMETERS,
-} from '@/__tests__/support/splatSources';
-import { createRandomGenerator } from '@/scripts/seededRandom';
-import { encodeDotSplat } from '@/scripts/splatEncoding';
+} from '../../support/splatSources';
 
 test('decodes any splats, and drops an invalid row at any index', () =>
   fc.assert(

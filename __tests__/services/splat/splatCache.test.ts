@@ -1,7 +1,7 @@
-import { createGaussian, createGaussianSequence } from '@/__tests__/support/splatFiles';
-import { decodeFile, matchRefusal } from '@/__tests__/support/splatSources';
 import { createRowSource, encodeDotSplat, type Gaussian } from '@/scripts/splatEncoding';
 import { writeSplatCache } from '@/services/splat/splatCache';
+import { createGaussian, createGaussianSequence } from '../../support/splatFiles';
+import { decodeFile, matchRefusal } from '../../support/splatSources';
 
 /** A cache that users have on their phones. These bytes must stay readable. */
 const VERSION_1_CACHE = Buffer.from(

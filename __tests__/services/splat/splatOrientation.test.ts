@@ -1,4 +1,3 @@
-import { matchNumbers } from '@/__tests__/support/poses';
 import {
   addFlip,
   addRotation,
@@ -10,6 +9,7 @@ import type { Vector3 } from '@/types/geometry';
 import type { SplatOrientation } from '@/types/model';
 import type { Bounds } from '@/types/splat';
 import { createPose, getPosition, multiplyPoses } from '@/utils/pose';
+import { matchNumbers } from '../../support/poses';
 
 const BOUNDS: Bounds = { min: [-1, -2, -3], max: [1, 2, 3] };
 

@@ -1,5 +1,5 @@
-import { createGaussian, createGaussianSequence } from '@/__tests__/support/splatFiles';
-import { createSplatScene } from '@/__tests__/support/splatSources';
+import { createGaussian, createGaussianSequence } from '../../support/splatFiles';
+import { createSplatScene } from '../../support/splatSources';
 
 const DISTANT_GAUSSIAN = createGaussian({ position: [1e6, 0, 0] });
 

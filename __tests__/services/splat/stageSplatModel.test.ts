@@ -1,8 +1,8 @@
-import { createGaussian, createGaussianSequence, encodePly } from '@/__tests__/support/splatFiles';
-import { decodeFile, expectGaussians, matchRefusal } from '@/__tests__/support/splatSources';
 import { FakeFileStore } from '@/dev/FakeFileStore';
 import { stageSplatModel } from '@/services/splat/stageSplatModel';
 import type { StagingRequest } from '@/types/stagedModel';
+import { createGaussian, createGaussianSequence, encodePly } from '../../support/splatFiles';
+import { decodeFile, expectGaussians, matchRefusal } from '../../support/splatSources';
 
 const GAUSSIANS = createGaussianSequence(10_001);
 const FILE_BYTES = encodePly(GAUSSIANS);

@@ -1,3 +1,5 @@
+import { FakeKeyValueStore } from '@/dev/FakeKeyValueStore';
+import type { Space } from '@/types/space';
 import {
   createPlacedItem,
   seedCapture,
@@ -5,15 +7,13 @@ import {
   seedImport,
   seedSpace,
   stageScan,
-} from '@/__tests__/support/records';
+} from '../../support/records';
 import {
   getReferencedUris,
   restartServices,
   startServices,
   type TestServices,
-} from '@/__tests__/support/storage';
-import { FakeKeyValueStore } from '@/dev/FakeKeyValueStore';
-import type { Space } from '@/types/space';
+} from '../../support/storage';
 
 let services: TestServices;
 let den: Space;

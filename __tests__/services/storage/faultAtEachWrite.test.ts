@@ -1,3 +1,4 @@
+import type { StorageFault } from '@/dev/storage/FaultInjector';
 import {
   createPlacedItem,
   seedCapture,
@@ -6,15 +7,14 @@ import {
   seedPro,
   seedSpace,
   stageScan,
-} from '@/__tests__/support/records';
+} from '../../support/records';
 import {
   getReferencedUris,
   getUserRecords,
   restartServices,
   startServices,
-} from '@/__tests__/support/storage';
-import { readStorageSummary } from '@/__tests__/support/storageModel';
-import type { StorageFault } from '@/dev/storage/FaultInjector';
+} from '../../support/storage';
+import { readStorageSummary } from '../../support/storageModel';
 
 // A staged USDZ contains its creation time, and the tests compare file contents across scenarios.
 jest.useFakeTimers();

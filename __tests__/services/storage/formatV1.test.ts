@@ -1,6 +1,6 @@
 // Installed apps hold data in this format. A format change adds a fixture and keeps this one.
 import storedValues from '@/__tests__/fixtures/format-v1/values.json';
-import { installFormatV1Fixture } from '@/__tests__/support/formatV1';
+import { installFormatV1Fixture } from '../../support/formatV1';
 import {
   createTestPlatform,
   getReferencedUris,
@@ -8,7 +8,7 @@ import {
   restartServices,
   startServices,
   type TestServices,
-} from '@/__tests__/support/storage';
+} from '../../support/storage';
 
 let services: TestServices;
 

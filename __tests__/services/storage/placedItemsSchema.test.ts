@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { createPlacedItem } from '@/__tests__/support/records';
 import { placedItemsSchema } from '@/services/storage/placedItemsSchema';
+import { createPlacedItem } from '../../support/records';
 
 const ITEM = createPlacedItem();
 

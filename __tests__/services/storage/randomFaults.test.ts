@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 
-import { seedPro } from '@/__tests__/support/records';
+import type { StorageFault } from '@/dev/storage/FaultInjector';
+import { seedPro } from '../../support/records';
 import {
   getReferencedUris,
   getUserRecords,
   restartServices,
   startServices,
   type TestServices,
-} from '@/__tests__/support/storage';
-import { OPERATION_FACTORIES, readStorageSummary } from '@/__tests__/support/storageModel';
-import type { StorageFault } from '@/dev/storage/FaultInjector';
+} from '../../support/storage';
+import { OPERATION_FACTORIES, readStorageSummary } from '../../support/storageModel';
 
 const SEED = 20260301;
 const SEQUENCE_COUNT = 1000;

@@ -1,6 +1,6 @@
-import { seedCapture, seedDraft, seedImport, seedSpace } from '@/__tests__/support/records';
-import { startServices } from '@/__tests__/support/storage';
 import { STORAGE_RESERVE_BYTES } from '@/config/limits';
+import { seedCapture, seedDraft, seedImport, seedSpace } from '../../support/records';
+import { startServices } from '../../support/storage';
 
 describe('getUsage', () => {
   it('sums file sizes by kind, with drafts as Spaces', async () => {

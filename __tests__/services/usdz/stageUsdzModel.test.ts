@@ -1,12 +1,12 @@
 import { strToU8 } from 'fflate';
 
-import { createBoxUsdzBytes } from '@/__tests__/support/usdzFixtures';
 import { FakeFileStore } from '@/dev/FakeFileStore';
 import { stageFile } from '@/dev/stageFile';
 import { stageUsdzModel } from '@/services/usdz/stageUsdzModel';
 import { USER_DETAIL_BY_USDZ_DEFECT } from '@/services/usdz/usdzErrors';
 import type { Vector3 } from '@/types/geometry';
 import type { ModelInspection } from '@/types/modelInspector';
+import { createBoxUsdzBytes } from '../../support/usdzFixtures';
 
 const INSPECTION: ModelInspection = {
   boundsMeters: [0.5, 0.4, 0.3],

@@ -1,17 +1,17 @@
 import fc from 'fast-check';
 import { strToU8 } from 'fflate';
 
-import {
-  createBoxLayer,
-  createBoxUsdzBytes,
-  createCrateLayer,
-  createZipBytes,
-} from '@/__tests__/support/usdzFixtures';
 import { MAX_IMPORT_BYTES } from '@/config/limits';
 import { USER_DETAIL_BY_USDZ_DEFECT, type UsdzDefect } from '@/services/usdz/usdzErrors';
 import { validateUsdzFile } from '@/services/usdz/validateUsdzFile';
 import type { ByteReader } from '@/types/fileStore';
 import { hasErrorCode } from '@/utils/appError';
+import {
+  createBoxLayer,
+  createBoxUsdzBytes,
+  createCrateLayer,
+  createZipBytes,
+} from '../../support/usdzFixtures';
 
 const PROPERTY_PARAMETERS = { seed: 20270109, numRuns: 2000 };
 const END_RECORD_BYTES = 22;

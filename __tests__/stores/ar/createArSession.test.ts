@@ -1,6 +1,3 @@
-import { matchNumbers } from '@/__tests__/support/poses';
-import { createPlacedItem, seedImport, seedPro, seedSpace } from '@/__tests__/support/records';
-import { startServices, type TestServices } from '@/__tests__/support/storage';
 import { RELOCALIZATION_DELAY_MS } from '@/dev/ar/SimulatedTracking';
 import { createArSession } from '@/stores/ar/createArSession';
 import { hasUnsavedEdits } from '@/stores/layoutStore';
@@ -8,6 +5,9 @@ import type { Vector3 } from '@/types/geometry';
 import type { PlacedItem } from '@/types/space';
 import { AppError } from '@/utils/appError';
 import { createPose, getPosition } from '@/utils/pose';
+import { matchNumbers } from '../../support/poses';
+import { createPlacedItem, seedImport, seedPro, seedSpace } from '../../support/records';
+import { startServices, type TestServices } from '../../support/storage';
 
 const ITEM_ID = 'item';
 const CLIP_DURATION_MS = 2000;

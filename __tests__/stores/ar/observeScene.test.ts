@@ -1,7 +1,7 @@
-import { createPlacedItem, seedSpace } from '@/__tests__/support/records';
-import { startServices } from '@/__tests__/support/storage';
 import { RELOCALIZATION_DELAY_MS } from '@/dev/ar/SimulatedTracking';
 import { createArSession } from '@/stores/ar/createArSession';
+import { createPlacedItem, seedSpace } from '../../support/records';
+import { startServices } from '../../support/storage';
 
 async function previewScaleOfSecondItem(scale: number) {
   jest.useFakeTimers();

@@ -1,12 +1,12 @@
 import { vec3 } from 'gl-matrix';
 
-import { matchNumbers } from '@/__tests__/support/poses';
 import { UPRIGHT_ORIENTATION } from '@/services/splat/splatOrientation';
 import { getPreset } from '@/services/splat/viewer/presetScale';
 import { createImmersiveSession, type ImmersiveSession } from '@/stores/splat/immersiveSession';
 import type { Vector3 } from '@/types/geometry';
 import type { Bounds } from '@/types/splat';
 import { getDistance, getPosition, invertPose, multiplyPoses } from '@/utils/pose';
+import { matchNumbers } from '../../support/poses';
 
 const ROOM_BOUNDS: Bounds = { min: [10, 0, 0], max: [16, 3, 6] };
 const ROOM_CENTER: Vector3 = [13, 1.5, 3];

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 
-import { createElement, createGaussian, encodePlyElements } from '@/__tests__/support/splatFiles';
+import type { Gaussian } from '@/scripts/splatEncoding';
+import { createElement, createGaussian, encodePlyElements } from '../../../support/splatFiles';
 import {
   arbitraryGaussians,
   decodeFile,
   expectGaussians,
   matchRefusal,
   PROPERTY_PARAMETERS,
-} from '@/__tests__/support/splatSources';
-import type { Gaussian } from '@/scripts/splatEncoding';
+} from '../../../support/splatSources';
 
 function createLimits(
   suffixes: string[],

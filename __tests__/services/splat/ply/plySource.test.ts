@@ -6,8 +6,8 @@ import {
   encodePly,
   encodePlyElements,
   encodeText,
-} from '@/__tests__/support/splatFiles';
-import { decodeFile, matchRefusal, PROPERTY_PARAMETERS } from '@/__tests__/support/splatSources';
+} from '../../../support/splatFiles';
+import { decodeFile, matchRefusal, PROPERTY_PARAMETERS } from '../../../support/splatSources';
 
 const BINARY_FILE = encodePly(createGaussianSequence(3));
 const ASCII_FILE = encodePly(createGaussianSequence(3), { format: 'ascii' });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { getPlyValues } from '@/scripts/splatEncoding';
 import {
   createElement,
   createGaussian,
@@ -9,14 +10,13 @@ import {
   encodeText,
   type PlyTypeName,
   type TestElement,
-} from '@/__tests__/support/splatFiles';
+} from '../../../support/splatFiles';
 import {
   arbitraryGaussians,
   decodeFile,
   expectGaussians,
   PROPERTY_PARAMETERS,
-} from '@/__tests__/support/splatSources';
-import { getPlyValues } from '@/scripts/splatEncoding';
+} from '../../../support/splatSources';
 
 const FORMATS = ['ascii', 'binary_little_endian', 'binary_big_endian'] as const;
 const VALID_RECORD = getPlyValues(createGaussian({ opacity: 0.5 }));

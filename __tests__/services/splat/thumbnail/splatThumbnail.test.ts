@@ -1,9 +1,9 @@
 import { PNG } from 'pngjs';
 
-import { createGaussian } from '@/__tests__/support/splatFiles';
-import { createSplatScene, UNLIMITED_SLICER } from '@/__tests__/support/splatSources';
 import type { Gaussian } from '@/scripts/splatEncoding';
 import { renderSplatThumbnail } from '@/services/splat/thumbnail/splatThumbnail';
+import { createGaussian } from '../../../support/splatFiles';
+import { createSplatScene, UNLIMITED_SLICER } from '../../../support/splatSources';
 
 /** Framed in 100 pixels, these two land at y = 7 and y = 93. */
 const FRAMING_GAUSSIANS = [

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand';
 
-import { createGaussianSequence } from '@/__tests__/support/splatFiles';
-import { createSplatScene } from '@/__tests__/support/splatSources';
 import { startRenderLoop } from '@/services/splat/viewer/renderLoop';
 import { createPose } from '@/utils/pose';
+import { createGaussianSequence } from '../../../support/splatFiles';
+import { createSplatScene } from '../../../support/splatSources';
 
 async function startLoop() {
   jest.useFakeTimers();
