@@ -5,7 +5,7 @@ import { FURNITURE_ASSETS } from './furnitureAssets';
 import manifest from './furnitureManifest.json';
 
 /** The built-in USDZ models, in display order. `npm run build:catalog` generates both inputs. */
-export const FURNITURE_CATALOG: CatalogEntry[] = manifest.map(({ slug, ...record }) => {
+export const BUILT_IN_FURNITURE: CatalogEntry[] = manifest.map(({ slug, ...record }) => {
   const [modelAsset, thumbnailAsset, topViewAsset] = FURNITURE_ASSETS[slug];
   return {
     ...record,

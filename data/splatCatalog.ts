@@ -6,7 +6,7 @@ import type { Vector3 } from '@/types/geometry';
 import manifest from './splatManifest.json';
 
 /** `npm run build:sample-splat` generates the assets and the manifest. */
-export const SPLAT_CATALOG: CatalogEntry[] = [
+export const BUILT_IN_SPLATS: CatalogEntry[] = [
   {
     id: 'd11d7617-a381-43b3-82a0-13acadfe9f74',
     kind: 'splat',

@@ -1,9 +1,9 @@
-import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
+import { BUILT_IN_FURNITURE } from '@/data/furnitureCatalog';
 import type { CatalogEntry } from '@/types/catalog';
 import type { FakeFileStore } from './FakeFileStore';
 
 export function getCatalogEntry(modelName: string): CatalogEntry {
-  const entry = FURNITURE_CATALOG.find(({ name }) => name === modelName);
+  const entry = BUILT_IN_FURNITURE.find(({ name }) => name === modelName);
   if (entry === undefined) throw new Error(`The catalog has no model named "${modelName}"`);
   return entry;
 }

@@ -18,7 +18,7 @@ interface SplatSummary {
   center: Vector3;
 }
 
-interface ValidationResult extends Partial<SplatSummary> {
+interface ImportCheckResult extends Partial<SplatSummary> {
   isAccepted: boolean;
   message?: string;
 }
@@ -60,7 +60,7 @@ async function runImportChecks(inputPath: string, sizeBytes: number): Promise<Sp
   return splat && { splatCount: splat.splatCount, boundsMeters, center: splat.center };
 }
 
-async function validateModel(inputPath: string): Promise<ValidationResult> {
+async function validateModel(inputPath: string): Promise<ImportCheckResult> {
   try {
     const stats = statSync(inputPath);
     if (!stats.isFile()) return { isAccepted: false, message: `${inputPath} is not a file` };

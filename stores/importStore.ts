@@ -6,7 +6,7 @@ import type { ExternalFile } from '@/types/externalFiles';
 import type { AppServices } from '@/types/services/appServices';
 import { describeError, type UserMessage } from '@/utils/errorMessages';
 
-export type ImportJobState =
+type ImportJobState =
   | { status: 'queued' }
   | { status: 'running'; fraction: number }
   | { status: 'imported'; modelId: string }

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 
 import { validate as isUuid } from 'uuid';
 
-import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
+import { BUILT_IN_FURNITURE } from '@/data/furnitureCatalog';
 import manifest from '@/data/furnitureManifest.json';
 import { getAssetPaths, MODEL_DIRECTORY } from '@/scripts/catalog/assetPaths';
 
@@ -25,22 +25,22 @@ function readNumericMetadata(layer: string, key: string): number {
   return Number(layer.match(`${key} = (\\d+)`)?.[1]);
 }
 
-describe('FURNITURE_CATALOG', () => {
+describe('BUILT_IN_FURNITURE', () => {
   it.each(['id', 'name'] as const)('has a unique %s per entry', (key) => {
-    const values = new Set(FURNITURE_CATALOG.map((entry) => entry[key]));
+    const values = new Set(BUILT_IN_FURNITURE.map((entry) => entry[key]));
 
-    expect(values.size).toBe(FURNITURE_CATALOG.length);
+    expect(values.size).toBe(BUILT_IN_FURNITURE.length);
   });
 
   it('uses UUIDs as ids', () => {
-    expect(FURNITURE_CATALOG.filter(({ id }) => !isUuid(id))).toEqual([]);
+    expect(BUILT_IN_FURNITURE.filter(({ id }) => !isUuid(id))).toEqual([]);
   });
 
   it.each([
     ['Toy robot', ['Wave', 'Walk', 'Dance']],
     ['Wooden dog', ['Wag', 'Walk', 'Sit', 'Bow']],
   ])('lists the clips of %s', (modelName, expectedClipNames) => {
-    const entry = FURNITURE_CATALOG.find(({ name }) => name === modelName);
+    const entry = BUILT_IN_FURNITURE.find(({ name }) => name === modelName);
 
     expect(entry?.clips.map(({ name }) => name)).toEqual(expectedClipNames);
   });

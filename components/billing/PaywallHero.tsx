@@ -7,7 +7,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { Typography } from '@/components/ui/Typography';
 import { PRO_GRADIENT, RADIUS, SPACING } from '@/config/designTokens';
 import { FREE_IMPORT_LIMIT, FREE_SPACE_LIMIT } from '@/config/limits';
-import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
+import { BUILT_IN_FURNITURE } from '@/data/furnitureCatalog';
 import { usePalette } from '@/hooks/usePalette';
 import type { ModelCategory } from '@/types/catalog';
 import type { PaywallReason } from '@/types/entitlement';
@@ -31,7 +31,7 @@ interface CategoryTileProps {
 
 function CategoryTile({ category, size, angle }: CategoryTileProps): ReactElement {
   const palette = usePalette();
-  const entry = FURNITURE_CATALOG.find((candidate) => candidate.category === category);
+  const entry = BUILT_IN_FURNITURE.find((candidate) => candidate.category === category);
   return (
     <View style={{ width: size, height: size, transform: [{ rotate: angle }] }}>
       <View style={[styles.tileFill, { backgroundColor: palette.onFill }]} />

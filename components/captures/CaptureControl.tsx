@@ -29,7 +29,7 @@ export function CaptureControl({
   ...captureOptions
 }: CaptureControlProps): ReactElement {
   const { arEngine } = useServices();
-  const { isCapturing, takePhoto } = usePhotoCapture(captureOptions);
+  const { isCapturing, capturePhotoToGallery } = usePhotoCapture(captureOptions);
   const video = useVideoCapture(captureOptions);
   const isRecording = video.phase !== 'idle';
 
@@ -45,7 +45,7 @@ export function CaptureControl({
       {mode === 'photo' ? (
         <ShutterButton
           isBusy={isCapturing}
-          onPress={() => takePhoto((outputUri) => arEngine.capturePhoto(outputUri))}
+          onPress={() => capturePhotoToGallery((outputUri) => arEngine.capturePhoto(outputUri))}
         />
       ) : (
         <ShutterButton

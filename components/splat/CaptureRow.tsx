@@ -27,11 +27,11 @@ export function CaptureRow({
   onScale,
   writePhoto,
 }: CaptureRowProps): ReactElement {
-  const { isCapturing, takePhoto } = usePhotoCapture({ spaceId: null });
+  const { isCapturing, capturePhotoToGallery } = usePhotoCapture({ spaceId: null });
   return (
     <View style={styles.row}>
       <View style={styles.side}>{leadingControl}</View>
-      <ShutterButton isBusy={isCapturing} onPress={() => takePhoto(writePhoto)} />
+      <ShutterButton isBusy={isCapturing} onPress={() => capturePhotoToGallery(writePhoto)} />
       <View style={[styles.side, styles.trailingSide]}>
         {trailingControl}
         <View style={styles.stepper}>

@@ -1,4 +1,4 @@
-import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
+import { BUILT_IN_FURNITURE } from '@/data/furnitureCatalog';
 import { FILE_SIGNATURES } from '@/dev/fileSignatures';
 import type { FileStore } from '@/types/fileStore';
 import type { ModelInspector } from '@/types/modelInspector';
@@ -9,7 +9,7 @@ import type { ArMedia } from './arMedia';
 export function createFakeArMedia(fileStore: FileStore, modelInspector: ModelInspector): ArMedia {
   return {
     async loadModelBounds(modelUri) {
-      for (const { modelAsset, boundsMeters } of FURNITURE_CATALOG) {
+      for (const { modelAsset, boundsMeters } of BUILT_IN_FURNITURE) {
         if ((await fileStore.getAssetUri(modelAsset)) === modelUri) return boundsMeters;
       }
       return (await modelInspector.inspectModel(modelUri)).boundsMeters;

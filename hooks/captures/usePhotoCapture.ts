@@ -12,7 +12,7 @@ export interface CaptureOptions {
 interface PhotoCapture {
   isCapturing: boolean;
   /** Stores the JPEG that `writePhoto` writes, and reports the outcome to the user. */
-  takePhoto(writePhoto: PhotoWriter): Promise<void>;
+  capturePhotoToGallery(writePhoto: PhotoWriter): Promise<void>;
 }
 
 export function usePhotoCapture({ spaceId, onCaptured }: CaptureOptions): PhotoCapture {
@@ -20,7 +20,7 @@ export function usePhotoCapture({ spaceId, onCaptured }: CaptureOptions): PhotoC
   const { showToast } = useToast();
   const { isRunning, runAction } = useAsyncAction();
 
-  function takePhoto(writePhoto: PhotoWriter): Promise<void> {
+  function capturePhotoToGallery(writePhoto: PhotoWriter): Promise<void> {
     return runAction(async () => {
       services.haptics.playFeedback('snap');
       const capture = await savePhoto(services, writePhoto, spaceId);
@@ -29,5 +29,5 @@ export function usePhotoCapture({ spaceId, onCaptured }: CaptureOptions): PhotoC
     });
   }
 
-  return { isCapturing: isRunning, takePhoto };
+  return { isCapturing: isRunning, capturePhotoToGallery };
 }

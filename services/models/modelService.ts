@@ -1,6 +1,6 @@
 import { FREE_IMPORT_LIMIT } from '@/config/limits';
-import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
-import { SPLAT_CATALOG } from '@/data/splatCatalog';
+import { BUILT_IN_FURNITURE } from '@/data/furnitureCatalog';
+import { BUILT_IN_SPLATS } from '@/data/splatCatalog';
 import { createCachedGetter, sortNewestFirst } from '@/services/storage/selectors';
 import type { ServiceContext } from '@/services/storage/serviceContext';
 import type { AnimationClip, BuiltInModel, Model, UserModel } from '@/types/model';
@@ -17,7 +17,7 @@ import { createUserModel } from './userModel';
 
 const DEFAULT_MODEL_NAME = 'Untitled model';
 
-const BUILT_IN_MODELS = [...FURNITURE_CATALOG, ...SPLAT_CATALOG].map((entry): BuiltInModel => ({
+const BUILT_IN_MODELS = [...BUILT_IN_FURNITURE, ...BUILT_IN_SPLATS].map((entry): BuiltInModel => ({
   ...entry,
   source: 'builtin',
   unitScale: 1,

@@ -1,6 +1,6 @@
 import { FREE_IMPORT_LIMIT } from '@/config/limits';
-import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
-import { SPLAT_CATALOG } from '@/data/splatCatalog';
+import { BUILT_IN_FURNITURE } from '@/data/furnitureCatalog';
+import { BUILT_IN_SPLATS } from '@/data/splatCatalog';
 import {
   createPlacedItem,
   seedDraft,
@@ -29,7 +29,7 @@ describe('getModels', () => {
   it('lists the catalogs in order, then user models from the newest', async () => {
     await seedImport(services, 'First');
     await seedImport(services, 'Second');
-    const catalogNames = [...FURNITURE_CATALOG, ...SPLAT_CATALOG].map((entry) => entry.name);
+    const catalogNames = [...BUILT_IN_FURNITURE, ...BUILT_IN_SPLATS].map((entry) => entry.name);
 
     expect(services.models.getModels().map((model) => model.name)).toEqual([
       ...catalogNames,
@@ -41,7 +41,7 @@ describe('getModels', () => {
 
 describe('getModelUri', () => {
   it('resolves with the asset URI of a built-in model', async () => {
-    const [{ id, modelAsset }] = FURNITURE_CATALOG;
+    const [{ id, modelAsset }] = BUILT_IN_FURNITURE;
 
     expect(await services.models.getModelUri(id)).toBe(
       await services.fileStore.getAssetUri(modelAsset),

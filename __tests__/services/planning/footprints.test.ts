@@ -1,18 +1,18 @@
 import { COLLISION_SHAPE_BY_NAME } from '@/data/collisionShapes';
-import { FURNITURE_CATALOG } from '@/data/furnitureCatalog';
+import { BUILT_IN_FURNITURE } from '@/data/furnitureCatalog';
 import { sortByDrawingOrder } from '@/services/planning/footprints';
 import { createCatalogFootprint } from '../../support/planning';
 
 it('has a built-in model for each named collision shape', () => {
-  expect(FURNITURE_CATALOG.map(({ name }) => name)).toEqual(
+  expect(BUILT_IN_FURNITURE.map(({ name }) => name)).toEqual(
     expect.arrayContaining(Object.keys(COLLISION_SHAPE_BY_NAME)),
   );
 });
 
 it('treats exactly the rugs of the catalog as flat', () => {
-  const flatEntries = FURNITURE_CATALOG.filter(({ name }) => createCatalogFootprint(name).isFlat);
+  const flatEntries = BUILT_IN_FURNITURE.filter(({ name }) => createCatalogFootprint(name).isFlat);
 
-  expect(flatEntries).toEqual(FURNITURE_CATALOG.filter(({ category }) => category === 'rugs'));
+  expect(flatEntries).toEqual(BUILT_IN_FURNITURE.filter(({ category }) => category === 'rugs'));
 });
 
 it('draws a rug under a chair, the chair under a table, and a lamp on top', () => {

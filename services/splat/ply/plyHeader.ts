@@ -19,7 +19,7 @@ const SCALAR_TYPES = [
 ] as const;
 
 export type PlyFormat = (typeof PLY_FORMATS)[number];
-export type PlyScalarType = (typeof SCALAR_TYPES)[number]['name'];
+type PlyScalarType = (typeof SCALAR_TYPES)[number]['name'];
 
 export interface PlyProperty {
   name: string;

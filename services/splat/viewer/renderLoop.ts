@@ -56,7 +56,7 @@ export function startRenderLoop(options: RenderLoopOptions): Unsubscribe {
       try {
         if (!signal.aborted) renderer.presentFrame(view);
       } catch (error) {
-        handleError(error);
+        stopWithError(error);
       }
     });
   }
@@ -75,10 +75,10 @@ export function startRenderLoop(options: RenderLoopOptions): Unsubscribe {
 
   function renderView(): void {
     requestFrame();
-    if (!isSorting) sortUntilCurrent().catch(handleError);
+    if (!isSorting) sortUntilCurrent().catch(stopWithError);
   }
 
-  function handleError(error: unknown): void {
+  function stopWithError(error: unknown): void {
     if (signal.aborted) return;
     stopLoop();
     onError(error);
