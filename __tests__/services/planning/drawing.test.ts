@@ -37,7 +37,7 @@ it('maps a picture onto the rotated footprint', () => {
   });
 });
 
-it('draws the conflict badge of a labelled item on its top corner', () => {
+it('draws the conflict badge of a labeled item on its top corner', () => {
   const box = createBoxFootprint([1, 1, 1], { yawDegrees: 45 });
 
   const [badge] = getTextShapes(drawConflictTint(box, OPTIONS));

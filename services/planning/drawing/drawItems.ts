@@ -76,7 +76,7 @@ export function drawItemLabel(footprint: Footprint, options: DrawingOptions): Sh
   return drawBadge(label, labelCenter, colors.background, colors.text);
 }
 
-/** A label can cover the center, so a labelled item has its badge on its top corner. */
+/** A label can cover the center, so a labeled item has its badge on its top corner. */
 function getBadgePoint(footprint: Footprint, projection: Projection): PlanPoint {
   if (footprint.model?.source === 'builtin') return projectPoint(footprint.center, projection);
   const corners = projectPoints(getCorners(footprint), projection);
