@@ -7,7 +7,13 @@ import type { Vector3 } from '@/types/geometry';
 import { type ColorRegion, findColorRegion, findScreenRegion } from './support/colorRegions';
 import { getButton } from './support/controls';
 import { performDrag, performPinch, performTwist } from './support/gestures';
-import { countGlCalls, findUnsupportedCalls, getGlCalls, recordGlCalls } from './support/glCalls';
+import {
+  countGlCalls,
+  countSplatFrames,
+  findUnsupportedCalls,
+  getGlCalls,
+  recordGlCalls,
+} from './support/glCalls';
 import { openApp } from './support/preview';
 import { importSplat, openSplatViewer, placeSplat, startTabletop } from './support/splatActions';
 import { expect, test } from './support/test';
@@ -174,9 +180,9 @@ test('draws no frame while the view is unchanged', async ({ page }) => {
   await placeKnownScene(page);
 
   await expect(async () => {
-    const drawCount = await countGlCalls(page, 'drawElementsInstanced');
+    const drawCount = await countSplatFrames(page);
     await page.waitForTimeout(IDLE_DURATION_MS);
-    expect(await countGlCalls(page, 'drawElementsInstanced')).toBe(drawCount);
+    expect(await countSplatFrames(page)).toBe(drawCount);
   }).toPass({ timeout: 20 * IDLE_DURATION_MS });
 });
 

@@ -5,15 +5,19 @@ import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { getButton, selectOption } from '../support/controls';
+import { countSplatFrames, recordGlCalls } from '../support/glCalls';
 import { openLibrary, openModelDetail } from '../support/libraryActions';
 import { openApp, restartApp, setScenario } from '../support/preview';
 import { importSplat, openSplatViewer, placeSplat } from '../support/splatActions';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 const SAMPLE_NAME = 'Pagoda garden';
 const SAMPLE_PATH = path.resolve(__dirname, '../../assets/splats/pagoda-garden.splat');
-/** Covers a sort and a frame with software WebGL. */
-const RENDER_DURATION_MS = 4000;
+
+/** Nothing is drawn until the first sort ends, which takes long on a loaded machine. */
+async function waitForSplatFrame(page: Page, previousFrameCount = 0): Promise<void> {
+  await expect.poll(() => countSplatFrames(page)).toBeGreaterThan(previousFrameCount);
+}
 
 /** Software WebGL takes minutes to draw a million splats, so only the stored counts are raised. */
 async function raiseStoredSplatCounts(page: Page): Promise<void> {
@@ -28,12 +32,14 @@ async function raiseStoredSplatCounts(page: Page): Promise<void> {
   });
 }
 
+test.beforeEach(({ page }) => recordGlCalls(page));
+
 test('Splat viewer modes', async ({ page }) => {
   await openApp(page, { view: 'table', surface: 'never' });
   await openLibrary(page);
   await openSplatViewer(page, SAMPLE_NAME);
   await getButton(page, 'Take photo').waitFor();
-  await page.waitForTimeout(RENDER_DURATION_MS);
+  await waitForSplatFrame(page);
   await captureScreen(page, 'splat-immersive');
 
   await selectOption(page, 'Tabletop AR');
@@ -43,8 +49,9 @@ test('Splat viewer modes', async ({ page }) => {
   await getButton(page, 'Place scene').waitFor();
   await captureScreen(page, 'splat-placing');
 
+  const frameCount = await countSplatFrames(page);
   await placeSplat(page);
-  await page.waitForTimeout(RENDER_DURATION_MS);
+  await waitForSplatFrame(page, frameCount);
   await captureScreen(page, 'splat-tabletop');
 
   await setScenario(page, { session: 'failed' });
@@ -83,6 +90,6 @@ test('Splat viewer above the splat limit', async ({ page }) => {
   await openLibrary(page, 'Imported');
   await openSplatViewer(page, name);
   await page.getByText(/most visible of/).waitFor();
-  await page.waitForTimeout(RENDER_DURATION_MS);
+  await waitForSplatFrame(page);
   await captureScreen(page, 'splat-over-limit');
 });

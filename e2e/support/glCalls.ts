@@ -45,6 +45,10 @@ export async function countGlCalls(page: Page, name: string): Promise<number> {
   return (await getGlCalls(page)).filter((call) => call.name === name).length;
 }
 
+export function countSplatFrames(page: Page): Promise<number> {
+  return countGlCalls(page, 'drawElementsInstanced');
+}
+
 /** The methods that the C++ source of the installed expo-gl implements. */
 function readNativeMethodNames(): Set<string> {
   const sourceDirectory = path.join(
