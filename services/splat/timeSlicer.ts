@@ -17,13 +17,17 @@ export const LOADING_SLICE_DURATION_MS = 12;
 /** A slice overruns this by up to one batch. */
 const SORT_SLICE_DURATION_MS = 2;
 const SORT_SLICES_PER_FRAME = 4;
+/** Keeps a sort going on a thread that never becomes idle. */
+const IDLE_CALLBACK_TIMEOUT_MS = 16;
 
 function waitForTimer(): Promise<unknown> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 function waitForIdleCallback(): Promise<unknown> {
-  return new Promise((resolve) => requestIdleCallback(resolve));
+  return new Promise((resolve) =>
+    requestIdleCallback(resolve, { timeout: IDLE_CALLBACK_TIMEOUT_MS }),
+  );
 }
 
 /**
