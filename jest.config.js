@@ -35,6 +35,9 @@ module.exports = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     // As in Metro: the worklets plugin does not recognize the gestures of the CommonJS build.
+    // All entry points use the source, because two copies would assign the same handler tags.
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^three$': '<rootDir>/node_modules/three/build/three.module.js',
