@@ -66,7 +66,10 @@ export function createTrackingActions(
     draftWriter.recordSpaceAnchors(restoredItems);
     dispatchEvent({ type: 'layoutAnchored' });
     haptics.playFeedback('success');
-    showToast(`Relocalized: ${formatCount(items.length, 'item')} back in place`, 'success');
+    // The toast would cover the banner that reports unrestored items.
+    if (unrestoredItems.length === 0) {
+      showToast(`Relocalized: ${formatCount(items.length, 'item')} back in place`, 'success');
+    }
     // On a full disk only the "last opened" time is lost, which needs no message.
     if (spaceId !== null) await services.spaces.markOpened(spaceId).catch(() => undefined);
   }

@@ -69,6 +69,12 @@ describe('opening a Space', () => {
     expect(services.arEngine.getItems()).toHaveLength(1);
   });
 
+  it('shows no success toast when items are missing', async () => {
+    await openSpaceWithMissingModels();
+
+    expect(screen.queryByText(/^Relocalized/)).toBeNull();
+  });
+
   it('keeps the records of unrestored items on Update', async () => {
     const { services, missingItems } = await openSpaceWithMissingModels();
 
