@@ -57,7 +57,7 @@ export function NewSessionCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'center', overflow: 'hidden', borderRadius: RADIUS.card },
-  text: { width: '50%', gap: 2, margin: 20 },
+  text: { gap: 2, margin: 20 },
   plusTile: {
     width: 44,
     height: 44,
