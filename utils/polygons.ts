@@ -1,5 +1,6 @@
 import type { PlanPoint } from '@/types/geometry';
 
+import { findMinimum } from './arrays';
 import {
   addPoints,
   findClosestPoint,
@@ -97,8 +98,7 @@ export function containsPoint(polygon: Polygon, point: PlanPoint): boolean {
 
 /** `segments` must not be empty. */
 export function findShortestSegment(segments: Segment[]): Segment {
-  const lengths = segments.map(getLength);
-  return segments[lengths.indexOf(Math.min(...lengths))];
+  return findMinimum(segments, getLength)!;
 }
 
 function connectVerticesToEdges(source: Polygon, target: Polygon): Segment[] {

@@ -1,6 +1,7 @@
 import type { RecordRepository } from '@/services/storage/RecordRepository';
 import type { AnimationClip, UserModel } from '@/types/model';
 import type { Draft, PlacedItem, Space } from '@/types/space';
+import { findMinimum } from '@/utils/arrays';
 
 function getOverlapSeconds(first: AnimationClip, second: AnimationClip): number {
   return (
@@ -14,12 +15,10 @@ function findReplacementClip(
   previousClip: AnimationClip,
   clips: AnimationClip[],
 ): AnimationClip | undefined {
-  const [closestClip] = clips
-    .filter(({ timelineName }) => timelineName === previousClip.timelineName)
-    .sort(
-      (first, second) =>
-        getOverlapSeconds(second, previousClip) - getOverlapSeconds(first, previousClip),
-    );
+  const closestClip = findMinimum(
+    clips.filter(({ timelineName }) => timelineName === previousClip.timelineName),
+    (clip) => -getOverlapSeconds(clip, previousClip),
+  );
   return clips.find(({ name }) => name === previousClip.name) ?? closestClip;
 }
 
